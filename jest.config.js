@@ -1,0 +1,35 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  '@reduxjs/toolkit',
+  'immer',
+  'lucide-react-native',
+  'react-redux',
+  'sonner-native',
+];
+
+function createAppProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    roots: ['<rootDir>/src'],
+    testMatch: ['**/*.test.ts?(x)'],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.ts'],
+    transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {displayName: 'core', roots: ['<rootDir>/core'], testEnvironment: 'node'},
+    createAppProject('ios'),
+    createAppProject('android'),
+  ],
+};
