@@ -16,6 +16,20 @@ export function groupBy<Item, Key>(
   return groups;
 }
 
+/** Equals `items.flatMap(getResults)`, which V8 runs several times slower. For per-report loops. */
+export function flatMap<Item, Result>(
+  items: readonly Item[],
+  getResults: (item: Item) => readonly Result[],
+): Result[] {
+  const results: Result[] = [];
+  for (const item of items) {
+    for (const result of getResults(item)) {
+      results.push(result);
+    }
+  }
+  return results;
+}
+
 export function removeDuplicates<Item>(items: readonly Item[]): Item[] {
   return [...new Set(items)];
 }

@@ -46,6 +46,14 @@ export function compareTimes(leftTime: string, rightTime: string): number {
   return Date.parse(leftTime) - Date.parse(rightTime);
 }
 
+/** Returns a copy of `items`, oldest first. Each time is parsed once. */
+export function sortByTime<Item>(items: readonly Item[], getTime: (item: Item) => string): Item[] {
+  return items
+    .map(item => ({item, timeMs: Date.parse(getTime(item))}))
+    .sort((left, right) => left.timeMs - right.timeMs)
+    .map(({item}) => item);
+}
+
 export function isBefore(time: string, otherTime: string): boolean {
   return compareTimes(time, otherTime) < 0;
 }

@@ -71,11 +71,11 @@ function getStayShare(port: Port, exemption: EtsExemption | null): Share {
 function getStayScope(port: Port, passage: Passage, adjacentPassage?: Passage): EtsScope {
   const exemption = passage.exemption ?? adjacentPassage?.exemption ?? null;
   return {
-    ...getStayShare(port, exemption),
     startPortOfCall: port,
     endPortOfCall: port,
     hasIntermediateStop: false,
     exemption,
+    ...getStayShare(port, exemption),
   };
 }
 
@@ -89,11 +89,11 @@ export function classifyVoyages(
   passages.forEach((passage, passageIndex) => {
     const {startPortOfCall, endPortOfCall, exemption} = passage;
     const voyageScope: EtsScope = {
-      ...getPassageShare(passage),
       startPortOfCall,
       endPortOfCall,
       hasIntermediateStop: passage.voyages.some(voyage => !voyage.isArrivalPortOfCall),
       exemption,
+      ...getPassageShare(passage),
     };
     passage.voyages.forEach((voyage, voyageIndex) => {
       scopesByVoyageId.set(voyage.id, {

@@ -44,14 +44,18 @@ export function calculateExpectedRobTonnes(movement: Omit<FuelMovement, 'closing
 
 /** Compares in integer kilograms, so that a difference of exactly 2 % is balanced. */
 export function checkConsumption(movement: FuelMovement): ConsumptionCheck {
+  const {openingTonnes, bunkeredTonnes, closingTonnes, reportedTonnes} = movement;
   const expectedKilograms =
-    convertToKilograms(movement.openingTonnes) +
-    convertToKilograms(movement.bunkeredTonnes) -
-    convertToKilograms(movement.closingTonnes);
-  const differenceKilograms = convertToKilograms(movement.reportedTonnes) - expectedKilograms;
+    convertToKilograms(openingTonnes) +
+    convertToKilograms(bunkeredTonnes) -
+    convertToKilograms(closingTonnes);
+  const differenceKilograms = convertToKilograms(reportedTonnes) - expectedKilograms;
   const imbalanceKilograms = Math.abs(differenceKilograms);
   return {
-    ...movement,
+    openingTonnes,
+    bunkeredTonnes,
+    closingTonnes,
+    reportedTonnes,
     expectedTonnes: expectedKilograms / 1000,
     differenceTonnes: differenceKilograms / 1000,
     isBalanced:

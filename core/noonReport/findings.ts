@@ -3,6 +3,7 @@ import type {Finding, FindingSource} from './findingSchemas.ts';
 import {calculateGreatCircleNm} from './greatCircle.ts';
 import type {NoonReportRecord} from './noonReportSchemas.ts';
 import {getReportPeriod} from './reportPeriod.ts';
+import {flatMap} from '../common/collections.ts';
 import {roundToDecimals} from '../common/numbers.ts';
 import {calculateElapsedHours, isBefore} from '../common/time.ts';
 import {compareFuelTypes} from '../factors/defaultFactors.ts';
@@ -37,7 +38,7 @@ function checkGap({report, previousReport, periodStartTime, source}: CheckContex
 
 function checkFuelBalances({report, previousReport, source}: CheckContext): Finding[] {
   const fuelTypes = report.remainingOnBoard.map(({fuelType}) => fuelType).sort(compareFuelTypes);
-  return fuelTypes.flatMap((fuelType): Finding[] => {
+  return flatMap(fuelTypes, (fuelType): Finding[] => {
     const check = checkReportConsumption(report, previousReport, fuelType);
     if (!check || check.isBalanced) {
       return [];
@@ -148,5 +149,5 @@ export function collectReportFindings({report, previousReport, voyage}: FindingI
     source: {noonReportId: report.id, voyageId: report.voyageId, reportTime: report.reportTime},
     periodStartTime: getReportPeriod(report, previousReport).startTime,
   };
-  return CHECKS.flatMap(runCheck => runCheck(context));
+  return flatMap(CHECKS, runCheck => runCheck(context));
 }

@@ -3,7 +3,7 @@ import {aggregateEtsLegs, type EtsLegTotals} from './etsLegs.ts';
 import {sumByFuelType, sumByFuelTypeAndConsumer} from './fuelSums.ts';
 import {listYearEntries, type LogEntry, type VesselLog} from './logEntries.ts';
 import {listDayStatuses} from './reportedDays.ts';
-import {groupBy} from '../common/collections.ts';
+import {flatMap, groupBy} from '../common/collections.ts';
 import {sumBy} from '../common/numbers.ts';
 import type {FuelBalance, YearEndSplit} from '../dcs/dcsSchemas.ts';
 import type {Finding} from '../noonReport/findingSchemas.ts';
@@ -77,7 +77,7 @@ function sumHoursUnderWay(entries: readonly LogEntry[]): number {
 }
 
 function listConsumptions(entries: readonly LogEntry[]): FuelConsumption[] {
-  return entries.flatMap(entry => entry.fuelConsumptions);
+  return flatMap(entries, entry => entry.fuelConsumptions);
 }
 
 function aggregateMonths(entries: readonly LogEntry[]): MonthTotals[] {
@@ -116,7 +116,7 @@ export function aggregateVesselYear(log: VesselLog, year: number): VesselYearTot
   const notUnderWayEntries = entries.filter(entry => !isUnderWay(entry));
   const fuelConsumptions = sumByFuelTypeAndConsumer(listConsumptions(entries));
   const etsLegs = aggregateEtsLegs(entries, log.voyages, year);
-  const findings = datedEntries.flatMap(collectReportFindings);
+  const findings = flatMap(datedEntries, collectReportFindings);
 
   return {
     summary: {

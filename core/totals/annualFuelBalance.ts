@@ -1,4 +1,4 @@
-import {removeDuplicates} from '../common/collections.ts';
+import {flatMap, removeDuplicates} from '../common/collections.ts';
 import {sumBy} from '../common/numbers.ts';
 import type {FuelBalance} from '../dcs/dcsSchemas.ts';
 import {compareFuelTypes} from '../factors/defaultFactors.ts';
@@ -34,7 +34,7 @@ function calculateFuelBalance(
 
 /** Returns a balance for each fuel with two or more ROB readings in `reports` (oldest first). */
 export function calculateFuelBalances(reports: readonly NoonReportRecord[]): FuelBalance[] {
-  const readings = reports.flatMap(report => report.remainingOnBoard);
+  const readings = flatMap(reports, report => report.remainingOnBoard);
   return removeDuplicates(readings.map(({fuelType}) => fuelType))
     .sort(compareFuelTypes)
     .flatMap(fuelType => calculateFuelBalance(reports, fuelType) ?? []);

@@ -5,7 +5,7 @@ import {calculateElapsedHours, isBefore} from '../common/time.ts';
 import type {EtsLeg, EtsLegKind} from '../ets/etsSchemas.ts';
 import {classifyVoyages, type VoyageScopes} from '../ets/voyageScope.ts';
 import {isFirstReportAfterArrival} from '../noonReport/findings.ts';
-import type {Consumer, FuelConsumption} from '../noonReport/noonReportSchemas.ts';
+import type {FuelConsumption} from '../noonReport/noonReportSchemas.ts';
 import type {VoyageRecord} from '../voyage/voyageSchemas.ts';
 
 /** A berth report this close to a departure or an arrival was made in that port. */
@@ -37,15 +37,9 @@ function locateReport({report, voyage, hasVoyageSailed}: LogEntry): EtsLegKind {
   return isAtArrivalPort ? 'arrival_stay' : 'voyage';
 }
 
-function locateConsumption(entry: LogEntry, consumer: Consumer, scopes: VoyageScopes): EtsLegKind {
-  const kind = locateReport(entry);
-  // Without a report at the arrival time, the first one in port includes the end of the passage.
-  const isPassageFuel =
-    kind === 'arrival_stay' &&
-    consumer === 'main_engine' &&
-    entry.report.hoursSteamed > 0 &&
-    isFirstReportAfterArrival(entry);
-  return isPassageFuel || scopes[kind] === null ? 'voyage' : kind;
+/** Without a report at the arrival time, the first one in port includes the end of the passage. */
+function includesEndOfPassage(entry: LogEntry): boolean {
+  return entry.report.hoursSteamed > 0 && isFirstReportAfterArrival(entry);
 }
 
 function aggregateVoyageLegs(
@@ -59,8 +53,13 @@ function aggregateVoyageLegs(
     arrival_stay: [],
   };
   for (const entry of entries) {
+    const location = locateReport(entry);
+    const reportKind = scopes[location] ? location : 'voyage';
+    const mainEngineKind =
+      reportKind === 'arrival_stay' && includesEndOfPassage(entry) ? 'voyage' : reportKind;
     for (const consumption of entry.fuelConsumptions) {
-      consumptionsByKind[locateConsumption(entry, consumption.consumer, scopes)].push(consumption);
+      const kind = consumption.consumer === 'main_engine' ? mainEngineKind : reportKind;
+      consumptionsByKind[kind].push(consumption);
     }
   }
   const {id: voyageId, departurePort, departureTime, arrivalPort, arrivalTime} = voyage;
@@ -68,7 +67,7 @@ function aggregateVoyageLegs(
   return LEG_KINDS.flatMap(kind => {
     const scope = scopes[kind];
     const fuelConsumptions = sumByFuelTypeAndConsumer(consumptionsByKind[kind]);
-    return scope && fuelConsumptions.length > 0 ? {...route, ...scope, kind, fuelConsumptions} : [];
+    return scope && fuelConsumptions.length > 0 ? {kind, fuelConsumptions, ...route, ...scope} : [];
   });
 }
 

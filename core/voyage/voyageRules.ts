@@ -1,11 +1,11 @@
 import type {VoyageRecord, VoyageStatus} from './voyageSchemas.ts';
-import {compareTimes, getUtcYear, isBefore} from '../common/time.ts';
+import {compareTimes, getUtcYear, isBefore, sortByTime} from '../common/time.ts';
 
 type VoyageTimes = Pick<VoyageRecord, 'departureTime' | 'arrivalTime'>;
 
 /** Returns a copy of `voyages`, oldest departure first. */
 export function sortVoyages<Voyage extends VoyageTimes>(voyages: readonly Voyage[]): Voyage[] {
-  return [...voyages].sort((left, right) => compareTimes(left.departureTime, right.departureTime));
+  return sortByTime(voyages, voyage => voyage.departureTime);
 }
 
 /** A report belongs to the latest voyage that departed before `reportTime`. */
