@@ -6,6 +6,7 @@ import {
   eventTimeSchema,
   idSchema,
   rejectDuplicatesBy,
+  timeSchema,
   versionSchema,
 } from '../common/fieldSchemas.ts';
 import {roundToDecimals} from '../common/numbers.ts';
@@ -70,12 +71,16 @@ const noonReportFieldsSchema = z.object({
 });
 const {shape} = noonReportFieldsSchema;
 
-/** A report with every field present. */
+/**
+ * A stored report, with every field present. It does not read the clock, so a report that was once
+ * valid stays readable. Validate new input with `noonReportInputSchema`.
+ */
 export const noonReportRecordSchema = noonReportFieldsSchema
-  .extend({id: idSchema, vesselId: idSchema})
+  .extend({id: idSchema, vesselId: idSchema, reportTime: timeSchema})
   .meta({id: 'NoonReportRecord'});
 
 export const noonReportInputSchema = noonReportRecordSchema.extend({
+  reportTime: shape.reportTime,
   shorePowerKwh: shape.shorePowerKwh.default(null),
   remarks: shape.remarks.default(null),
   photoIds: shape.photoIds.default([]),
