@@ -16,7 +16,7 @@ import type {VesselParticulars} from '../vessel/vesselSchemas.ts';
 export const DCS_MIN_GROSS_TONNAGE = 5000;
 
 /** Returns the consumers that used `fuelType`, or any fuel when it is omitted. */
-function listConsumers(totals: VesselYearTotals, fuelType?: string): DcsConsumer[] {
+export function listConsumers(totals: VesselYearTotals, fuelType?: string): DcsConsumer[] {
   return CONSUMERS.map(consumer => {
     const isIncluded = (item: FuelConsumption): boolean =>
       item.consumer === consumer && (fuelType === undefined || item.fuelType === fuelType);
@@ -49,6 +49,10 @@ function calculateFuel(
   };
 }
 
+export function countReportedDays({dayStatuses}: VesselYearTotals): number {
+  return dayStatuses.filter(status => status !== null).length;
+}
+
 /** A report can be up to 1 h in the future, so a reported day after today also counts. */
 function countElapsedDays({summary, dayStatuses}: VesselYearTotals, currentTime: string): number {
   const todayIndex = getDayIndex(currentTime, summary.year);
@@ -76,7 +80,7 @@ export function calculateDcs(
     transportWorkTonneNm: totals.transportWorkTonneNm,
     shorePowerKwh: totals.shorePowerKwh,
     reportCount,
-    reportedDayCount: totals.dayStatuses.filter(status => status !== null).length,
+    reportedDayCount: countReportedDays(totals),
     elapsedDayCount: countElapsedDays(totals, currentTime),
     isYearEndCovered: totals.yearEndSplits.some(({report}) => getUtcYear(report.reportTime) > year),
     dayStatuses: totals.dayStatuses,
