@@ -34,6 +34,12 @@ export type CiiAssessment = Pick<
   | 'requirement'
 >;
 
+/** The rows of one ship type share a basis. A type without rows takes the default of its kind. */
+function getCapacityBasis(shipType: ShipType, rows: readonly CiiReferenceRow[]): CapacityBasis {
+  const defaultBasis = PASSENGER_SHIP_TYPES.includes(shipType) ? 'gt' : 'dwt';
+  return rows.find(row => row.shipType === shipType)?.capacityBasis ?? defaultBasis;
+}
+
 function getCapacity(vessel: RatedVessel, basis: CapacityBasis): number {
   return basis === 'gt' ? vessel.grossTonnage : vessel.deadweightTonnes;
 }
@@ -108,8 +114,7 @@ export function assessCii(
   rows: readonly CiiReferenceRow[],
 ): CiiAssessment {
   const row = findReferenceRow(vessel, rows);
-  const capacityBasis =
-    row?.capacityBasis ?? (PASSENGER_SHIP_TYPES.includes(vessel.shipType) ? 'gt' : 'dwt');
+  const capacityBasis = getCapacityBasis(vessel.shipType, rows);
   const capacity = getCapacity(vessel, capacityBasis);
   const co2Tonnes = calculateCo2Tonnes(summary.fuels, factors);
   const attainedCii = calculateAttainedCii(co2Tonnes, capacity, summary.distanceNm);

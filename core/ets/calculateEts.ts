@@ -10,7 +10,7 @@ import {
   N2O_GWP,
 } from './etsRules.ts';
 import type {EtsResult} from './etsSchemas.ts';
-import {sumBy} from '../common/numbers.ts';
+import {removeFloatingPointError, sumBy} from '../common/numbers.ts';
 import {calculateCo2Tonnes, getEmissionFactor} from '../factors/co2.ts';
 import {LNG_FUEL_TYPE} from '../factors/defaultFactors.ts';
 import type {EmissionFactor} from '../factors/factorSchemas.ts';
@@ -44,7 +44,7 @@ export function calculateTaxableEmissions(
     outOfScopeReason,
     phaseInFactor,
     inScopeCo2Tonnes,
-    taxableTonnes: inScopeCo2Tonnes * phaseInFactor,
+    taxableTonnes: removeFloatingPointError(inScopeCo2Tonnes * phaseInFactor),
   };
 }
 
@@ -120,8 +120,9 @@ export function calculateEts(
     year >= ETS_OTHER_GASES_FIRST_YEAR ? sumBy(adjustments, item => item.ch4N2oCo2eTonnes) : 0;
   const unburntLngCo2Tonnes = sumBy(adjustments, item => item.unburntLngCo2Tonnes);
   const subtotalTonnes = taxable.taxableTonnes + ch4N2oCo2eTonnes - unburntLngCo2Tonnes;
-  const iceClassDeductionTonnes =
-    subtotalTonnes * getIceClassDeductionFraction(vessel.iceClass, year);
+  const iceClassDeductionTonnes = removeFloatingPointError(
+    subtotalTonnes * getIceClassDeductionFraction(vessel.iceClass, year),
+  );
 
   return {
     ...taxable,
@@ -129,7 +130,7 @@ export function calculateEts(
     ch4N2oCo2eTonnes,
     unburntLngCo2Tonnes,
     iceClassDeductionTonnes,
-    allowanceTonnes: subtotalTonnes - iceClassDeductionTonnes,
+    allowanceTonnes: removeFloatingPointError(subtotalTonnes - iceClassDeductionTonnes),
     surrenderDate: getSurrenderDate(year),
     categories: sumByCategory(legs),
     voyages: legs,

@@ -31,7 +31,13 @@ function getSortIndex(fuelType: string): number {
   return index === -1 ? DEFAULT_FUEL_TYPES.length : index;
 }
 
-/** Comparator: the default fuels in table order, then added fuels by identifier. */
+/**
+ * Comparator: the default fuels in table order, then added fuels by code unit. Stored totals keep
+ * this order, so it must not depend on the runtime's collation data.
+ */
 export function compareFuelTypes(left: string, right: string): number {
-  return getSortIndex(left) - getSortIndex(right) || left.localeCompare(right, 'en');
+  if (left === right) {
+    return 0;
+  }
+  return getSortIndex(left) - getSortIndex(right) || (left < right ? -1 : 1);
 }

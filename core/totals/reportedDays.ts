@@ -1,5 +1,5 @@
 import type {LogEntry} from './logEntries.ts';
-import {countDaysInYear, getDayIndex} from '../common/time.ts';
+import {countDaysInYear, DAY_MS, getDayIndex} from '../common/time.ts';
 import type {ReportStatus} from '../noonReport/noonReportSchemas.ts';
 
 /**
@@ -15,7 +15,8 @@ export function listDayStatuses(
     const reportDayIndex = getDayIndex(period.endTime, year);
     const dayIndexes = [reportDayIndex];
     // A period is at most 30 h long, so only the day before the report can lie wholly inside it.
-    if (period.startTime && getDayIndex(period.startTime, year) < reportDayIndex - 1) {
+    const previousDayStartMs = Date.UTC(year, 0, 1) + (reportDayIndex - 1) * DAY_MS;
+    if (period.startTime && Date.parse(period.startTime) <= previousDayStartMs) {
       dayIndexes.push(reportDayIndex - 1);
     }
     for (const dayIndex of dayIndexes) {

@@ -18,14 +18,14 @@ export function isEuEeaCountry(countryCode: string): boolean {
 
 /** Neighbouring container transhipment ports: Directive 2003/87/EC, article 3ga(2). */
 const TRANSHIPMENT_PORTS = [
-  {countryCode: 'MA', namePattern: /tangi?ers?[\s-]*med/i, listedFrom: '2024-01-01T00:00:00Z'},
+  {countryCode: 'MA', namePattern: /t[aá]ngi?ers?\W*m[eé]d/i, listedFrom: '2024-01-01T00:00:00Z'},
   {
     countryCode: 'EG',
-    namePattern: /east\s+port\s+said|port\s+said\s+east/i,
+    namePattern: /east\W*port\W*sa[iï]d|port\W*sa[iï]d\W*east/i,
     listedFrom: '2024-01-01T00:00:00Z',
   },
-  {countryCode: 'EG', namePattern: /abu[\s-]*[qk]ir/i, listedFrom: '2026-12-10T00:00:00Z'},
-  {countryCode: 'EG', namePattern: /damietta/i, listedFrom: '2026-12-10T00:00:00Z'},
+  {countryCode: 'EG', namePattern: /abo?u\W*[qk]ir/i, listedFrom: '2026-12-10T00:00:00Z'},
+  {countryCode: 'EG', namePattern: /damiett[ae]|dumyat/i, listedFrom: '2026-12-10T00:00:00Z'},
 ];
 
 /** A container ship's stop at a listed port is no port of call. */
