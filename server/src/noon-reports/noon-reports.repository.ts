@@ -1,0 +1,111 @@
+import {Injectable} from '@nestjs/common';
+import {and, desc, eq, sql} from 'drizzle-orm';
+
+import type {NoonReport} from './noon-reports.schemas.ts';
+import type {NoonReportRecord} from '../../../core/noonReport/noonReportSchemas.ts';
+import type {Author} from '../common/actor.ts';
+import {requireFirst} from '../common/api-error.ts';
+import type {Transaction} from '../database/database.service.ts';
+import {prepareQuery} from '../database/prepared-query.ts';
+import {NOW} from '../database/tables/columns.ts';
+import {FUEL_LIST_NAMES, FUEL_TABLES, noonReports} from '../database/tables/log.tables.ts';
+import {selectUserName} from '../database/user-name.sql.ts';
+import {isInReportRange, reportRecordSelection} from '../vessel-years/report-log.repository.ts';
+
+export type StoredReport = Omit<NoonReport, 'co2Tonnes' | 'findings' | 'photoUrls'>;
+
+export interface ReportRange {
+  vesselId: string;
+  /** Both times are inclusive. */
+  startTime: string;
+  endTime: string;
+  limit: number;
+}
+
+const storedReportSelection = {
+  ...reportRecordSelection,
+  createdBy: noonReports.createdBy,
+  createdByName: selectUserName(noonReports.createdBy),
+  createdAt: noonReports.createdAt,
+  updatedAt: noonReports.updatedAt,
+  version: noonReports.version,
+};
+
+const queryReport = prepareQuery(transaction =>
+  transaction
+    .select(storedReportSelection)
+    .from(noonReports)
+    .where(eq(noonReports.id, sql.placeholder('id'))),
+);
+
+const queryReports = prepareQuery(transaction =>
+  transaction
+    .select(storedReportSelection)
+    .from(noonReports)
+    .where(isInReportRange)
+    .orderBy(desc(noonReports.reportTime))
+    .limit(sql.placeholder('limit')),
+);
+
+async function insertFuelRows(
+  transaction: Transaction,
+  companyId: string,
+  report: NoonReportRecord,
+): Promise<void> {
+  const {vesselId, reportTime} = report;
+  for (const listName of FUEL_LIST_NAMES) {
+    const rows = report[listName].map(item => ({...item, companyId, vesselId, reportTime}));
+    if (rows.length > 0) {
+      await transaction.insert(FUEL_TABLES[listName]).values(rows);
+    }
+  }
+}
+
+@Injectable()
+export class NoonReportsRepository {
+  async findReport(transaction: Transaction, id: string): Promise<StoredReport | undefined> {
+    const [report] = await queryReport(transaction, {id});
+    return report;
+  }
+
+  async getReport(transaction: Transaction, id: string): Promise<StoredReport> {
+    return requireFirst(await queryReport(transaction, {id}), 'noon report', id);
+  }
+
+  /** Newest first. The last report before `range.startTime` follows, if the limit allows. */
+  listReports(transaction: Transaction, range: ReportRange): Promise<StoredReport[]> {
+    return queryReports(transaction, {...range});
+  }
+
+  async insertReport(
+    transaction: Transaction,
+    author: Author,
+    report: NoonReportRecord,
+  ): Promise<void> {
+    const {companyId, userId} = author;
+    await transaction.insert(noonReports).values({...report, companyId, createdBy: userId});
+    await insertFuelRows(transaction, companyId, report);
+  }
+
+  async updateReport(
+    transaction: Transaction,
+    companyId: string,
+    before: NoonReportRecord,
+    after: NoonReportRecord,
+  ): Promise<void> {
+    for (const table of Object.values(FUEL_TABLES)) {
+      await transaction
+        .delete(table)
+        .where(and(eq(table.vesselId, before.vesselId), eq(table.reportTime, before.reportTime)));
+    }
+    await transaction
+      .update(noonReports)
+      .set({...after, version: sql`${noonReports.version} + 1`, updatedAt: NOW})
+      .where(eq(noonReports.id, after.id));
+    await insertFuelRows(transaction, companyId, after);
+  }
+
+  async deleteReport(transaction: Transaction, id: string): Promise<void> {
+    await transaction.delete(noonReports).where(eq(noonReports.id, id));
+  }
+}

@@ -1,0 +1,192 @@
+import {Injectable} from '@nestjs/common';
+
+import {buildReportEvent, flattenReport} from './noon-report-audit.ts';
+import {NoonReportQueriesService} from './noon-report-queries.service.ts';
+import {NoonReportsRepository, type StoredReport} from './noon-reports.repository.ts';
+import type {NoonReport, NoonReportPatch} from './noon-reports.schemas.ts';
+import type {RuleCode} from '../../../core/common/fieldSchemas.ts';
+import {getCurrentTime} from '../../../core/common/time.ts';
+import type {NoonReportRecord} from '../../../core/noonReport/noonReportSchemas.ts';
+import {getEditDeadline, getReportEditRefusal} from '../../../core/permissions/permissions.ts';
+import {findVoyageForReport} from '../../../core/voyage/voyageRules.ts';
+import {areFieldsEqual} from '../audit/audit-changes.ts';
+import {AuditService} from '../audit/audit.service.ts';
+import {assertCanReportForVessel, type CompanyActor} from '../common/actor.ts';
+import {
+  ApiError,
+  assertVersion,
+  createFieldError,
+  createPeriodLockedError,
+} from '../common/api-error.ts';
+import type {Creation} from '../common/idempotent-creation.ts';
+import {
+  describeCreate,
+  describeDelete,
+  describeUpdate,
+  type RecordWrite,
+} from '../common/record-write.ts';
+import {DatabaseService, type Transaction} from '../database/database.service.ts';
+import {FUEL_LIST_NAMES} from '../database/tables/log.tables.ts';
+import {FactorsRepository} from '../reference-tables/factors.repository.ts';
+import {assertKnownFuelType} from '../reference-tables/known-fuel-type.ts';
+import {
+  filterLockedYears,
+  VesselYearsService,
+  type WritableVessel,
+} from '../vessel-years/vessel-years.service.ts';
+import {VoyageLogRepository} from '../vessel-years/voyage-log.repository.ts';
+import {VoyagesRepository} from '../voyages/voyages.repository.ts';
+
+function assertCanEditReport(
+  actor: CompanyActor,
+  vessel: WritableVessel,
+  report: StoredReport,
+  newReportTime?: string,
+): void {
+  const lockedYears = filterLockedYears(vessel, [report.reportTime, newReportTime]);
+  const context = {isPeriodLocked: lockedYears.length > 0, currentTime: getCurrentTime()};
+  const refusal = getReportEditRefusal(actor, report, context);
+  if (refusal === 'period_locked') {
+    throw createPeriodLockedError(lockedYears);
+  }
+  if (refusal === 'window_expired') {
+    throw new ApiError(
+      'edit_window_expired',
+      `the edit window ended at ${getEditDeadline(report)}`,
+    );
+  }
+  if (refusal) {
+    throw new ApiError('forbidden', `user ${actor.userId} cannot edit the report: ${refusal}`);
+  }
+}
+
+function createBeforeDepartureError(reportTime: string): ApiError {
+  const message = `reportTime ${reportTime} must be after the voyage's departure`;
+  return createFieldError('reportTime', 'before_departure' satisfies RuleCode, message);
+}
+
+@Injectable()
+export class NoonReportsService {
+  constructor(
+    private readonly audit: AuditService,
+    private readonly database: DatabaseService,
+    private readonly factors: FactorsRepository,
+    private readonly queries: NoonReportQueriesService,
+    private readonly repository: NoonReportsRepository,
+    private readonly vesselYears: VesselYearsService,
+    private readonly voyageLog: VoyageLogRepository,
+    private readonly voyages: VoyagesRepository,
+  ) {}
+
+  createNoonReport(actor: CompanyActor, input: NoonReportRecord): Promise<Creation<NoonReport>> {
+    return this.database.runTenantTransaction(actor.companyId, async transaction => {
+      const vessel = await this.vesselYears.beginVesselWrite(transaction, input.vesselId);
+      const stored = await this.repository.findReport(transaction, input.id);
+      if (stored?.createdBy === actor.userId) {
+        return {entity: await this.queries.readReport(transaction, stored), isNew: false};
+      }
+      assertCanReportForVessel(actor, vessel.id);
+      await this.audit.assertIdIsUnused(transaction, 'noon_report', input.id);
+      const lockedYears = filterLockedYears(vessel, [input.reportTime]);
+      if (lockedYears.length > 0) {
+        throw createPeriodLockedError(lockedYears);
+      }
+      await this.assertAfterSentVoyage(transaction, input);
+      const report = await this.resolveReferences(transaction, input);
+      await this.repository.insertReport(transaction, actor, report);
+      await this.completeWrite(transaction, actor, vessel, describeCreate(report));
+      return {entity: await this.queries.readReport(transaction, report), isNew: true};
+    });
+  }
+
+  updateNoonReport(actor: CompanyActor, id: string, patch: NoonReportPatch): Promise<NoonReport> {
+    const {version, ...changes} = patch;
+    return this.database.runTenantTransaction(actor.companyId, async transaction => {
+      const {vessel, stored} = await this.beginReportWrite(transaction, actor, id);
+      const input = {...stored, ...changes};
+      // A repeated request succeeds even if the version, a lock or the edit window would now refuse it.
+      if (!areFieldsEqual(flattenReport(stored), flattenReport(input))) {
+        assertCanEditReport(actor, vessel, stored, input.reportTime);
+        assertVersion(stored, version);
+        if (changes.voyageId) {
+          await this.assertAfterSentVoyage(transaction, input);
+        }
+        const report = await this.resolveReferences(transaction, input);
+        await this.repository.updateReport(transaction, actor.companyId, stored, report);
+        await this.completeWrite(transaction, actor, vessel, describeUpdate(stored, report));
+      }
+      return this.queries.readReport(transaction, input);
+    });
+  }
+
+  deleteNoonReport(actor: CompanyActor, id: string): Promise<void> {
+    return this.database.runTenantTransaction(actor.companyId, async transaction => {
+      const {vessel, stored} = await this.beginReportWrite(transaction, actor, id);
+      assertCanEditReport(actor, vessel, stored);
+      await this.repository.deleteReport(transaction, id);
+      await this.completeWrite(transaction, actor, vessel, describeDelete(stored));
+    });
+  }
+
+  private async beginReportWrite(
+    transaction: Transaction,
+    actor: CompanyActor,
+    id: string,
+  ): Promise<{vessel: WritableVessel; stored: StoredReport}> {
+    const {vesselId} = await this.repository.getReport(transaction, id);
+    assertCanReportForVessel(actor, vesselId);
+    const vessel = await this.vesselYears.beginVesselWrite(transaction, vesselId);
+    // The report can have changed during the wait for the vessel's row lock.
+    return {vessel, stored: await this.repository.getReport(transaction, id)};
+  }
+
+  private async assertAfterSentVoyage(
+    transaction: Transaction,
+    report: NoonReportRecord,
+  ): Promise<void> {
+    const voyage = await this.voyages.findVoyage(transaction, report.voyageId);
+    if (voyage?.vesselId !== report.vesselId) {
+      const message = `vessel ${report.vesselId} has no voyage ${report.voyageId}`;
+      throw createFieldError('voyageId', 'unknown_voyage', message);
+    }
+    if (!findVoyageForReport([voyage], report.reportTime)) {
+      throw createBeforeDepartureError(report.reportTime);
+    }
+  }
+
+  /** Checks the fuel types, and returns `report` with the voyage that its time belongs to. */
+  private async resolveReferences(
+    transaction: Transaction,
+    report: NoonReportRecord,
+  ): Promise<NoonReportRecord> {
+    const factors = await this.factors.listCurrentFactors(transaction);
+    for (const listName of FUEL_LIST_NAMES) {
+      report[listName].forEach(({fuelType}, index) =>
+        assertKnownFuelType(factors, fuelType, `${listName}.${index}.fuelType`),
+      );
+    }
+    const {vesselId, reportTime} = report;
+    const voyages = await this.voyageLog.listVoyagesWithContext(
+      transaction,
+      vesselId,
+      reportTime,
+      reportTime,
+    );
+    const voyage = findVoyageForReport(voyages, reportTime);
+    if (!voyage) {
+      throw createBeforeDepartureError(reportTime);
+    }
+    return {...report, voyageId: voyage.id};
+  }
+
+  private async completeWrite(
+    transaction: Transaction,
+    actor: CompanyActor,
+    vessel: WritableVessel,
+    write: RecordWrite<NoonReportRecord>,
+  ): Promise<void> {
+    const reportTimes = [write.before, write.after].flatMap(report => report?.reportTime ?? []);
+    await this.vesselYears.recalculateAfterReportWrite(transaction, vessel, reportTimes);
+    await this.audit.recordEvent(transaction, actor, buildReportEvent(vessel, write));
+  }
+}

@@ -1,0 +1,74 @@
+import {Injectable} from '@nestjs/common';
+import {and, eq, lt, sql} from 'drizzle-orm';
+
+import {lockStateSelection} from './period-locks.repository.ts';
+import type {VesselRow} from './vessel-years.repository.ts';
+import type {LockState} from './vessel-years.schemas.ts';
+import type {YearFigures} from '../../../core/compliance/complianceSchemas.ts';
+import type {YearSummary} from '../../../core/totals/aggregateVesselYear.ts';
+import type {Transaction} from '../database/database.service.ts';
+import {prepareQuery} from '../database/prepared-query.ts';
+import {periodLocks, vessels, vesselYears} from '../database/tables/vessel.tables.ts';
+
+/** What is stored for a year's headline figures. `summary` is null for a year without reports. */
+export interface FigureSource {
+  summary: YearSummary | null;
+  lockedFigures: YearFigures | null;
+}
+
+const {id, name, imoNumber, shipType, deadweightTonnes, grossTonnage, isArchived} = vessels;
+const vesselSelection = {id, name, imoNumber, shipType, deadweightTonnes, grossTonnage, isArchived};
+
+export interface FleetYearRow extends FigureSource {
+  vessel: Pick<VesselRow, keyof typeof vesselSelection>;
+  lockState: LockState;
+}
+
+export const figureSourceSelection = {
+  summary: vesselYears.summary,
+  lockedFigures: periodLocks.figures,
+};
+
+export const VESSEL_ORDER = [sql`lower(${vessels.name})`, vessels.imoNumber];
+
+const queryEarlierYears = prepareQuery(transaction =>
+  transaction
+    .select({year: vesselYears.year, ...figureSourceSelection})
+    .from(vesselYears)
+    .leftJoin(
+      periodLocks,
+      and(eq(periodLocks.vesselId, vesselYears.vesselId), eq(periodLocks.year, vesselYears.year)),
+    )
+    .where(
+      and(
+        eq(vesselYears.vesselId, sql.placeholder('vesselId')),
+        lt(vesselYears.year, sql.placeholder('year')),
+      ),
+    ),
+);
+
+@Injectable()
+export class YearFiguresRepository {
+  /** Returns one row for each vessel, or only for the one with `vesselId`. */
+  listFleetYear(
+    transaction: Transaction,
+    year: number,
+    vesselId?: string,
+  ): Promise<FleetYearRow[]> {
+    return transaction
+      .select({vessel: vesselSelection, lockState: lockStateSelection, ...figureSourceSelection})
+      .from(vessels)
+      .leftJoin(vesselYears, and(eq(vesselYears.vesselId, vessels.id), eq(vesselYears.year, year)))
+      .leftJoin(periodLocks, and(eq(periodLocks.vesselId, vessels.id), eq(periodLocks.year, year)))
+      .where(vesselId ? eq(vessels.id, vesselId) : undefined)
+      .orderBy(...VESSEL_ORDER);
+  }
+
+  listEarlierYears(
+    transaction: Transaction,
+    vesselId: string,
+    year: number,
+  ): Promise<(FigureSource & {year: number})[]> {
+    return queryEarlierYears(transaction, {vesselId, year});
+  }
+}
