@@ -1,0 +1,55 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Info from 'lucide-react-native/icons/info';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type {ReactElement} from 'react';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Toaster} from 'sonner-native';
+
+import {Icon} from './Icon';
+import {radii} from '../theme/metrics';
+import {fontFamilies, textVariants} from '../theme/typography';
+import {createThemedStyles} from '../theme/useTheme';
+
+/** Clears the tab bar and a screen's main action. */
+const BOTTOM_OFFSET = 88;
+
+export function AppToaster(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Toaster
+      position="bottom-center"
+      offset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
+      visibleToasts={1}
+      duration={3500}
+      icons={{
+        success: <Icon icon={CircleCheck} color="success" />,
+        error: <Icon icon={CircleAlert} color="danger" />,
+        warning: <Icon icon={TriangleAlert} color="warning" />,
+        info: <Icon icon={Info} color="primary" />,
+      }}
+      toastOptions={{
+        style: styles.toast,
+        titleStyle: styles.title,
+        descriptionStyle: styles.description,
+      }}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  toast: {
+    borderRadius: radii.button,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: '0 6px 20px rgba(7, 19, 31, 0.2)',
+  },
+  title: {
+    ...textVariants.body,
+    fontFamily: fontFamilies.semibold,
+    fontWeight: 'normal',
+    color: colors.text,
+  },
+  description: {...textVariants.caption, color: colors.textSecondary},
+}));
