@@ -1,0 +1,29 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {randomUUID} from 'expo-crypto';
+import {notificationAsync, NotificationFeedbackType} from 'expo-haptics';
+import {getLocales} from 'expo-localization';
+import {deleteItemAsync, getItemAsync, setItemAsync} from 'expo-secure-store';
+import {Linking} from 'react-native';
+
+import {requestAuthorization} from './authorization';
+import {requestConfirmation} from './confirmation';
+import {subscribeToConnectivity} from './connectivity';
+import {dateTimePicker} from './dateTimePicker';
+import {photos} from './photos';
+import {sharing} from './sharing';
+import type {DeviceServices} from '../DeviceServices';
+
+export const nativeDeviceServices: DeviceServices = {
+  storage: AsyncStorage,
+  secureStorage: {getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync},
+  photos,
+  sharing,
+  dateTimePicker,
+  decimalSeparator: getLocales()[0].decimalSeparator === ',' ? ',' : '.',
+  createId: randomUUID,
+  requestAuthorization,
+  requestConfirmation,
+  subscribeToConnectivity,
+  openAppSettings: () => Linking.openSettings(),
+  playSuccessHaptic: () => notificationAsync(NotificationFeedbackType.Success),
+};
