@@ -1,0 +1,73 @@
+import {DEFAULT_METHANE_SLIP_PERCENT} from '../../../core/ets/etsRules';
+import {LNG_FUEL_TYPE} from '../../../core/factors/defaultFactors';
+import type {FuelMeasurementMethod, IceClass, ShipType} from '../../../core/vessel/vesselSchemas';
+import type {Vessel} from '../../api/generated';
+import {type DecimalSeparator, formatNumberInput, readNumberInput} from '../../utils/numberParsing';
+
+export interface VesselFormValues {
+  name: string;
+  imoNumber: string;
+  shipType: ShipType | null;
+  deadweightTonnes: string;
+  grossTonnage: string;
+  flagCountryCode: string;
+  buildYear: string;
+  fuelTypes: string[];
+  photoIds: string[];
+  netTonnage: string;
+  mainEnginePowerKw: string;
+  auxiliaryEnginePowerKw: string;
+  attainedEedi: string;
+  attainedEexi: string;
+  iceClass: IceClass | null;
+  fuelMeasurementMethod: FuelMeasurementMethod | null;
+  mainEngineMethaneSlipPercent: number;
+  auxiliaryEngineMethaneSlipPercent: number;
+}
+
+export function createVesselFormValues(
+  vessel: Vessel | undefined,
+  separator: DecimalSeparator,
+): VesselFormValues {
+  return {
+    name: vessel?.name ?? '',
+    imoNumber: vessel?.imoNumber ?? '',
+    shipType: vessel?.shipType ?? null,
+    deadweightTonnes: formatNumberInput(vessel?.deadweightTonnes, separator),
+    grossTonnage: formatNumberInput(vessel?.grossTonnage, separator),
+    flagCountryCode: vessel?.flagCountryCode ?? '',
+    buildYear: formatNumberInput(vessel?.buildYear, separator),
+    fuelTypes: vessel?.fuelTypes ?? ['HFO', 'MDO_MGO'],
+    photoIds: vessel?.photoId ? [vessel.photoId] : [],
+    netTonnage: formatNumberInput(vessel?.netTonnage, separator),
+    mainEnginePowerKw: formatNumberInput(vessel?.mainEnginePowerKw, separator),
+    auxiliaryEnginePowerKw: formatNumberInput(vessel?.auxiliaryEnginePowerKw, separator),
+    attainedEedi: formatNumberInput(vessel?.attainedEedi, separator),
+    attainedEexi: formatNumberInput(vessel?.attainedEexi, separator),
+    iceClass: vessel?.iceClass ?? null,
+    fuelMeasurementMethod: vessel?.fuelMeasurementMethod ?? null,
+    mainEngineMethaneSlipPercent:
+      vessel?.mainEngineMethaneSlipPercent ?? DEFAULT_METHANE_SLIP_PERCENT,
+    auxiliaryEngineMethaneSlipPercent:
+      vessel?.auxiliaryEngineMethaneSlipPercent ?? DEFAULT_METHANE_SLIP_PERCENT,
+  };
+}
+
+/** Returns the input of `vesselInputSchema`. The engine types are left as stored while hidden. */
+export function buildVesselInput(values: VesselFormValues, separator: DecimalSeparator): unknown {
+  const {mainEngineMethaneSlipPercent, auxiliaryEngineMethaneSlipPercent, ...otherValues} = values;
+  const engineTypes = {mainEngineMethaneSlipPercent, auxiliaryEngineMethaneSlipPercent};
+  return {
+    ...otherValues,
+    ...(values.fuelTypes.includes(LNG_FUEL_TYPE) ? engineTypes : {}),
+    photoId: values.photoIds[0] ?? null,
+    deadweightTonnes: readNumberInput(values.deadweightTonnes, separator),
+    grossTonnage: readNumberInput(values.grossTonnage, separator),
+    buildYear: readNumberInput(values.buildYear, separator),
+    netTonnage: readNumberInput(values.netTonnage, separator),
+    mainEnginePowerKw: readNumberInput(values.mainEnginePowerKw, separator),
+    auxiliaryEnginePowerKw: readNumberInput(values.auxiliaryEnginePowerKw, separator),
+    attainedEedi: readNumberInput(values.attainedEedi),
+    attainedEexi: readNumberInput(values.attainedEexi),
+  };
+}
