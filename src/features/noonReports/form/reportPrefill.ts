@@ -1,0 +1,148 @@
+import {type CoordinateValues, createCoordinateValues} from './coordinateValues';
+import {createFuelValues, type ReportFormValues} from './reportFormValues';
+import {MAX_FUTURE_HOURS} from '../../../../core/common/fieldSchemas';
+import {roundToDecimals} from '../../../../core/common/numbers';
+import {
+  addHours,
+  calculateElapsedHours,
+  getUtcYear,
+  isBefore,
+  parseUtc,
+} from '../../../../core/common/time';
+import {
+  MAX_HOURS_STEAMED,
+  type NoonReportRecord,
+  type ReportStatus,
+} from '../../../../core/noonReport/noonReportSchemas';
+import {findVoyageForReport, sortVoyages} from '../../../../core/voyage/voyageRules';
+import type {VoyageRecord} from '../../../../core/voyage/voyageSchemas';
+import {type DecimalSeparator, formatNumberInput} from '../../../utils/numberParsing';
+import {getLaterTime} from '../../../utils/timeFormat';
+
+const HOURS_PER_DAY = 24;
+
+export interface ReportTimeContext {
+  voyages: readonly VoyageRecord[];
+  /** The times of the vessel's reports, newest first. */
+  reportTimes: readonly string[];
+  lockedYears: readonly number[];
+  currentMinute: string;
+}
+
+function addMinutes(time: string, minutes: number): string {
+  return parseUtc(time).add(minutes, 'minute').startOf('minute').toISOString();
+}
+
+/**
+ * Returns 24 h after the previous report if that has passed and lies in `voyage`, and otherwise the
+ * latest free minute in `voyage`.
+ */
+export function getDefaultReportTime(voyage: VoyageRecord, context: ReportTimeContext): string {
+  const {voyages, reportTimes, lockedYears, currentMinute} = context;
+  const nextVoyage = sortVoyages(voyages).find(other =>
+    isBefore(voyage.departureTime, other.departureTime),
+  );
+  const endTime = nextVoyage?.departureTime ?? addHours(currentMinute, MAX_FUTURE_HOURS);
+  const previousTime = reportTimes.find(time => !isBefore(endTime, time));
+
+  const nextDayTime = previousTime && addHours(previousTime, HOURS_PER_DAY);
+  if (
+    nextDayTime &&
+    !isBefore(currentMinute, nextDayTime) &&
+    findVoyageForReport(voyages, nextDayTime)?.id === voyage.id &&
+    !lockedYears.includes(getUtcYear(nextDayTime))
+  ) {
+    return nextDayTime;
+  }
+
+  const earliestTime = addMinutes(
+    getLaterTime(voyage.departureTime, previousTime ?? voyage.departureTime),
+    1,
+  );
+  const preferredTime = getLaterTime(currentMinute, earliestTime);
+  let time = isBefore(endTime, preferredTime) ? endTime : preferredTime;
+  while (reportTimes.includes(time)) {
+    time = addMinutes(time, -1);
+  }
+  return time;
+}
+
+/** What a report at `reportTime` follows on from. */
+export interface ReportSurroundings {
+  reportTime: string;
+  previousReport: NoonReportRecord | undefined;
+  voyage: VoyageRecord | undefined;
+}
+
+export function getPrefilledStatus({
+  reportTime,
+  previousReport,
+  voyage,
+}: ReportSurroundings): ReportStatus {
+  const hasArrived = Boolean(voyage?.arrivalTime && isBefore(voyage.arrivalTime, reportTime));
+  const lastEventTime = hasArrived ? voyage?.arrivalTime : voyage?.departureTime;
+  if (previousReport && lastEventTime && isBefore(lastEventTime, previousReport.reportTime)) {
+    return previousReport.status;
+  }
+  return hasArrived ? 'at_berth' : 'at_sea';
+}
+
+/** The hours since the previous report or the departure, which is 23 or 25 when clocks change. */
+function getHoursAtSea({reportTime, previousReport, voyage}: ReportSurroundings): number {
+  const startTimes = [previousReport?.reportTime, voyage?.departureTime];
+  const hours = Math.min(
+    ...startTimes.map(startTime =>
+      startTime ? calculateElapsedHours(startTime, reportTime) : Infinity,
+    ),
+  );
+  return hours <= MAX_HOURS_STEAMED ? roundToDecimals(hours, 1) : HOURS_PER_DAY;
+}
+
+export type PrefilledValues = Pick<
+  ReportFormValues,
+  'latitude' | 'longitude' | 'distanceNm' | 'hoursSteamed' | 'cargoTonnes'
+>;
+
+/** The position is repeated only for a vessel that lay still; otherwise only its hemispheres are. */
+export function getPrefilledValues(
+  surroundings: ReportSurroundings,
+  status: ReportStatus,
+  separator: DecimalSeparator,
+): PrefilledValues {
+  const {previousReport, voyage} = surroundings;
+  const isAtSea = status === 'at_sea';
+  const isStationary =
+    !isAtSea &&
+    (previousReport?.status === status || previousReport?.reportTime === voyage?.arrivalTime);
+
+  function prefillCoordinate(previousValue: number | undefined): CoordinateValues {
+    return isStationary && previousValue !== undefined
+      ? createCoordinateValues(previousValue, separator)
+      : {degrees: '', minutes: '', isNegative: (previousValue ?? 0) < 0};
+  }
+
+  return {
+    latitude: prefillCoordinate(previousReport?.latitude),
+    longitude: prefillCoordinate(previousReport?.longitude),
+    distanceNm: isAtSea ? '' : '0',
+    hoursSteamed: formatNumberInput(isAtSea ? getHoursAtSea(surroundings) : 0, separator),
+    cargoTonnes: formatNumberInput(previousReport?.cargoTonnes ?? 0, separator),
+  };
+}
+
+export function createNewReportValues(
+  surroundings: ReportSurroundings,
+  fuelTypes: readonly string[],
+  separator: DecimalSeparator,
+): ReportFormValues {
+  const status = getPrefilledStatus(surroundings);
+  return {
+    ...getPrefilledValues(surroundings, status, separator),
+    reportTime: surroundings.reportTime,
+    status,
+    shorePowerKwh: '',
+    fuels: createFuelValues(fuelTypes, undefined, separator),
+    photoIds: [],
+    remarks: '',
+  };
+}
