@@ -21,6 +21,8 @@ function createAppProject(platform) {
     testMatch: ['**/*.test.ts?(x)'],
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/dev/testing/jestSetup.ts'],
+    // The preset transforms no .mjs file, and lucide-react-native ships its icons as such.
+    transform: {'\\.mjs$': 'babel-jest'},
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
   };
 }
