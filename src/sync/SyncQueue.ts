@@ -10,7 +10,7 @@ const FORMAT_VERSION = 1;
 
 /**
  * One user's unsent reports, voyages and photos. Each item has its own storage key. A method resolves
- * only after its change is stored, and rejects with nothing changed when it cannot be.
+ * only after its change is stored, and rejects when it cannot be.
  */
 export class SyncQueue {
   /** Oldest first. The array is replaced on every change. */
@@ -57,7 +57,8 @@ export class SyncQueue {
       await this.addPhotos(record.photoIds, record.id, record.vesselId);
       const fields = this.createItemFields(record.id, record.vesselId);
       await this.addRecord({...fields, kind: 'noonReport', base, earlierRecords: [], record});
-      await this.removePhotos(record.id, record.photoIds);
+      // The report is stored by now. A photo that stays queued costs only its upload.
+      await this.removePhotos(record.id, record.photoIds).catch(() => {});
     });
   }
 
@@ -159,8 +160,14 @@ export class SyncQueue {
     if (this.isClosed) {
       return Promise.reject(new Error(`queue ${this.keyPrefix} is closed`));
     }
-    const result = this.lastOperation.then(operation).then(() => {
-      this.listeners.forEach(listener => listener());
+    const result = this.lastOperation.then(() => {
+      const previousItems = this.items;
+      // An operation of several writes can change the items and still reject.
+      return operation().finally(() => {
+        if (this.items !== previousItems) {
+          this.listeners.forEach(listener => listener());
+        }
+      });
     });
     this.lastOperation = result.catch(() => {});
     return result;

@@ -1,9 +1,7 @@
-import {type SendContext, sendItem} from './sendItem';
+import {RetryingTask} from './RetryingTask';
+import type {QueueItem} from './queueItems';
+import {type SendContext, sendItem, type SendOutcome} from './sendItem';
 import {selectNextBatch} from './sendOrder';
-
-const INITIAL_BACKOFF_MS = 2_000;
-/** Low enough to notice within 30 s that a link is back when the phone's network never changed. */
-const MAX_BACKOFF_MS = 20_000;
 
 export interface SyncWorkerContext extends SendContext {
   onSendingChange: (itemIds: string[]) => void;
@@ -11,64 +9,70 @@ export interface SyncWorkerContext extends SendContext {
   onRecordsSettled: () => void;
 }
 
-/** Sends the queue's items whenever there are any, and backs off while the server is unreachable. */
+/**
+ * Sends the queue's items, and backs off while the server is unreachable. Records and photos are
+ * separate tasks, so that a new report never waits for an upload that is already in flight.
+ */
 export class SyncWorker {
-  private activeRun: Promise<void> | null = null;
-  private isRunRequested = false;
+  private readonly recordTask = new RetryingTask(() => this.sendRecords());
+  private readonly photoTask = new RetryingTask(() => this.sendPhotos());
+  private readonly sendingItemIds = new Set<string>();
+  private photoRun: Promise<void> = Promise.resolve();
   private isStopped = false;
-  private backoffMs = INITIAL_BACKOFF_MS;
-  private retryTimer: ReturnType<typeof setTimeout> | undefined;
 
   constructor(private readonly context: SyncWorkerContext) {}
 
   /** Sends at once. Resolves when nothing more can be sent for now. */
-  flushQueue(): Promise<void> {
-    this.isRunRequested = true;
-    this.activeRun ??= this.runWhileRequested();
-    return this.activeRun;
+  async flushQueue(): Promise<void> {
+    await this.recordTask.requestRun();
+    await this.photoRun;
   }
 
-  /** No request starts after this call. */
+  /** No item is sent after this call. */
   stopSending(): void {
     this.isStopped = true;
-    clearTimeout(this.retryTimer);
+    this.recordTask.stopRetrying();
+    this.photoTask.stopRetrying();
   }
 
-  private async runWhileRequested(): Promise<void> {
-    clearTimeout(this.retryTimer);
-    let isDrained = true;
-    while (this.isRunRequested) {
-      this.isRunRequested = false;
-      isDrained = await this.sendReadyItems();
+  /** Returns false when it stopped at a record that has to be tried again later. */
+  private async sendRecords(): Promise<boolean> {
+    const outcomes = await this.sendBatches(item => item.kind !== 'photo');
+    if (outcomes.includes('answered')) {
+      this.context.onRecordsSettled();
     }
-    this.activeRun = null;
-    if (isDrained) {
-      this.backoffMs = INITIAL_BACKOFF_MS;
-    } else if (!this.isStopped) {
-      this.retryTimer = setTimeout(() => this.flushQueue(), this.backoffMs);
-      this.backoffMs = Math.min(this.backoffMs * 2, MAX_BACKOFF_MS);
+    if (outcomes.includes('deferred')) {
+      return false;
     }
+    this.photoRun = this.photoTask.requestRun();
+    return true;
   }
 
-  /** Returns false when it stopped at an item that has to be tried again later. */
-  private async sendReadyItems(): Promise<boolean> {
-    const {queue, onSendingChange, onRecordsSettled} = this.context;
-    let batch = selectNextBatch(queue.items);
-    let isDeferred = false;
-    let hasAnsweredRecords = false;
+  /** Returns false when it stopped at a photo that has to be tried again later. */
+  private async sendPhotos(): Promise<boolean> {
+    const outcomes = await this.sendBatches(item => item.kind === 'photo');
+    return !outcomes.includes('deferred');
+  }
 
-    while (batch.length > 0 && !isDeferred && !this.isStopped) {
-      onSendingChange(batch.map(item => item.id));
-      const outcomes = await Promise.all(batch.map(item => sendItem(item, this.context)));
-      isDeferred = outcomes.includes('deferred');
-      hasAnsweredRecords ||= batch[0]?.kind !== 'photo' && outcomes.includes('answered');
-      batch = selectNextBatch(queue.items);
-      if (hasAnsweredRecords && (isDeferred || batch.every(item => item.kind === 'photo'))) {
-        hasAnsweredRecords = false;
-        onRecordsSettled();
+  /** Sends batches until one is deferred, or the next has no item that satisfies `isIncluded`. */
+  private async sendBatches(isIncluded: (item: QueueItem) => boolean): Promise<SendOutcome[]> {
+    const outcomes: SendOutcome[] = [];
+    while (!this.isStopped && !outcomes.includes('deferred')) {
+      const batch = selectNextBatch(this.context.queue.items).filter(isIncluded);
+      if (batch.length === 0) {
+        break;
       }
+      outcomes.push(...(await Promise.all(batch.map(item => this.sendTrackedItem(item)))));
     }
-    onSendingChange([]);
-    return !isDeferred;
+    return outcomes;
+  }
+
+  private async sendTrackedItem(item: QueueItem): Promise<SendOutcome> {
+    this.sendingItemIds.add(item.id);
+    this.context.onSendingChange([...this.sendingItemIds]);
+    const outcome = await sendItem(item, this.context);
+    this.sendingItemIds.delete(item.id);
+    this.context.onSendingChange([...this.sendingItemIds]);
+    return outcome;
   }
 }

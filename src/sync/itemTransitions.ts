@@ -17,7 +17,8 @@ export function getRecordToSend<Item extends RecordItem>(item: Item): Item['reco
 
 /** Returns `item` after the user saved `edit`, a later save of the same record. */
 export function applyEdit<Item extends RecordItem>(item: Item, edit: Item): Item {
-  if (item.failure?.code === 'version_conflict') {
+  const isRebased = (edit.base?.version ?? 0) > (item.base?.version ?? 0);
+  if (item.failure?.code === 'version_conflict' && isRebased) {
     // The form showed the other person's version, so the edit starts from that one.
     return {...edit, sequence: item.sequence};
   }

@@ -7,11 +7,10 @@ import {voyagePatchSchema, type VoyageRecord} from '../../core/voyage/voyageSche
 type SyncRecord = NoonReportRecord | VoyageRecord;
 
 /** The server assigns `version`, and assigns `voyageId` from the report's time. */
-const EDITABLE_FIELDS = new Set(
-  Object.keys({...noonReportPatchSchema.shape, ...voyagePatchSchema.shape}).filter(
-    field => field !== 'version' && field !== 'voyageId',
-  ),
+const REPORT_FIELDS = Object.keys(
+  noonReportPatchSchema.omit({version: true, voyageId: true}).shape,
 );
+const VOYAGE_FIELDS = Object.keys(voyagePatchSchema.omit({version: true}).shape);
 
 /** Serializes `value` so that the order of array items and object keys makes no difference. */
 function serializeUnordered(value: unknown): string {
@@ -32,10 +31,11 @@ export function getChangedFields<Record extends SyncRecord>(
   before: Record,
   after: Record,
 ): Partial<Record> {
+  const editableFields = 'reportTime' in after ? REPORT_FIELDS : VOYAGE_FIELDS;
   const changedFields: Partial<Record> = {};
   for (const field in after) {
     if (
-      EDITABLE_FIELDS.has(field) &&
+      editableFields.includes(field) &&
       serializeUnordered(before[field]) !== serializeUnordered(after[field])
     ) {
       changedFields[field] = after[field];

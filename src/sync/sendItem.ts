@@ -53,18 +53,30 @@ function buildRequest(item: RecordItem, context: SendContext): ApiRequest {
   return {url: `${url}/${item.id}`, method: 'PATCH', body};
 }
 
+/** While a request is in flight, the user can edit its item, or discard it and save another edit. */
+function isAwaitingAnswer(item: QueueItem, sentItem: QueueItem): item is RecordItem {
+  return (
+    item.kind !== 'photo' &&
+    sentItem.kind !== 'photo' &&
+    getRecordToSend(item) === getRecordToSend(sentItem)
+  );
+}
+
 async function recordFailure(
-  id: string,
+  sentItem: QueueItem,
   failure: Failure | undefined,
   {queue, onItemFailed}: SendContext,
 ): Promise<SendOutcome> {
   if (!isRefusal(failure)) {
     return 'deferred';
   }
-  await queue.updateItem(id, item =>
-    item.kind === 'photo' ? {...item, failure} : applyRefusal(item, failure),
-  );
-  if (queue.items.some(item => item.id === id && item.failure)) {
+  await queue.updateItem(sentItem.id, item => {
+    if (item.kind === 'photo') {
+      return {...item, failure};
+    }
+    return isAwaitingAnswer(item, sentItem) ? applyRefusal(item, failure) : item;
+  });
+  if (queue.items.some(item => item.id === sentItem.id && item.failure)) {
     onItemFailed(failure);
   }
   return 'answered';
@@ -74,20 +86,20 @@ async function sendRecord(item: RecordItem, context: SendContext): Promise<SendO
   const request = buildRequest(item, context);
   const {data, error} = await context.client.sendRequest<NoonReport | Voyage>(request);
   if (data?.id !== item.id) {
-    return recordFailure(item.id, error, context);
+    return recordFailure(item, error, context);
   }
   await context.onRecordStored(data);
-  // The user may have edited the item while the request was in flight.
   await context.queue.updateItem(item.id, currentItem =>
-    currentItem.kind === 'photo' ? currentItem : applyConfirmation(currentItem, data),
+    isAwaitingAnswer(currentItem, item) ? applyConfirmation(currentItem, data) : currentItem,
   );
   return 'answered';
 }
 
-async function sendPhoto({id}: PhotoItem, context: SendContext): Promise<SendOutcome> {
+async function sendPhoto(item: PhotoItem, context: SendContext): Promise<SendOutcome> {
+  const {id} = item;
   if (!(await context.photos.findPhotoUri(id))) {
     const message = `photo ${id} has no file on the phone`;
-    return recordFailure(id, {statusCode: 404, code: 'not_found', message}, context);
+    return recordFailure(item, {statusCode: 404, code: 'not_found', message}, context);
   }
   const body = new FormData();
   body.append('id', id);
@@ -95,7 +107,7 @@ async function sendPhoto({id}: PhotoItem, context: SendContext): Promise<SendOut
   const request = {url: '/media', method: 'POST', body, timeoutMs: PHOTO_TIMEOUT_MS};
   const {data, error} = await context.client.sendRequest<{id: string}>(request);
   if (data?.id !== id) {
-    return recordFailure(id, error, context);
+    return recordFailure(item, error, context);
   }
   await context.queue.updateItem(id, () => null);
   return 'answered';

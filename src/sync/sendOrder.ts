@@ -1,7 +1,15 @@
-import type {QueueItem} from './queueItems';
+import type {QueueItem, VoyageItem} from './queueItems';
+import {findOverlappingVoyage} from '../../core/voyage/voyageRules';
 
 /** On a satellite link the round trip costs more than the bytes, so new reports overlap. */
 const MAX_CONCURRENT_REPORT_COUNT = 4;
+
+/** Returns whether the server would refuse `item` until it has the changes of `other`. */
+function overlapsStoredVoyage(item: VoyageItem, other: VoyageItem): boolean {
+  return (
+    other.base !== null && findOverlappingVoyage([other.base.record], item.record) !== undefined
+  );
+}
 
 function dependsOn(item: QueueItem, other: QueueItem): boolean {
   switch (item.kind) {
@@ -9,7 +17,8 @@ function dependsOn(item: QueueItem, other: QueueItem): boolean {
       return (
         other.kind === 'voyage' &&
         other.vesselId === item.vesselId &&
-        other.sequence < item.sequence
+        other.sequence < item.sequence &&
+        overlapsStoredVoyage(item, other)
       );
     case 'noonReport':
       return (
@@ -18,7 +27,11 @@ function dependsOn(item: QueueItem, other: QueueItem): boolean {
         (other.base === null || other.failure === null)
       );
     case 'photo':
-      return other.id === item.ownerId;
+      return (
+        other.kind === 'noonReport' &&
+        other.id === item.ownerId &&
+        !other.base?.record.photoIds.includes(item.id)
+      );
   }
 }
 
