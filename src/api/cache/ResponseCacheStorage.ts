@@ -20,19 +20,17 @@ interface SerializedEntry {
   byteCount: number;
 }
 
-/** Orders entries by importance: what filing a report needs, then the most recently fetched. */
+const STARTUP_KEYS = ['profile', 'factors', 'vessels'];
+
+/** Orders entries: what the app needs to start, the assigned vessels' logs, then the newest. */
 function rankEntries(cache: ResponseCache): [string, CacheEntry<unknown>][] {
   const vesselIds = cache.profile?.data.membership?.vesselIds ?? [];
-  const essentialKeys = new Set([
-    'profile',
-    'factors',
-    'vessels',
-    ...vesselIds.flatMap(vesselId => [`voyages/${vesselId}`, `reports/${vesselId}`]),
-  ]);
+  const assignedKeys = new Set(vesselIds.flatMap(id => [`voyages/${id}`, `reports/${id}`]));
   const entries: [string, CacheEntry<unknown>][] = Object.entries(cache);
   return entries.sort(
     ([leftKey, left], [rightKey, right]) =>
-      Number(essentialKeys.has(rightKey)) - Number(essentialKeys.has(leftKey)) ||
+      Number(STARTUP_KEYS.includes(rightKey)) - Number(STARTUP_KEYS.includes(leftKey)) ||
+      Number(assignedKeys.has(rightKey)) - Number(assignedKeys.has(leftKey)) ||
       right.fetchedAtMs - left.fetchedAtMs,
   );
 }
@@ -52,6 +50,7 @@ export class ResponseCacheStorage {
   }
 
   async loadCache(): Promise<ResponseCache> {
+    this.lastWrite = this.removeOtherUsersEntries().catch(() => {});
     this.storedJsonByKey = await readEntries(this.storage, this.keyPrefix);
     const entries = [...this.storedJsonByKey].map(([key, json]) => [
       key,
@@ -69,6 +68,15 @@ export class ResponseCacheStorage {
   async clearCache(): Promise<void> {
     await this.lastWrite;
     await removeEntries(this.storage, KEY_PREFIX);
+  }
+
+  /** A session that ended without a sign-out leaves its cache behind. */
+  private async removeOtherUsersEntries(): Promise<void> {
+    for (const key of await this.storage.getAllKeys()) {
+      if (key.startsWith(KEY_PREFIX) && !key.startsWith(this.keyPrefix)) {
+        await this.storage.removeItem(key);
+      }
+    }
   }
 
   private async writeChanges(cache: ResponseCache): Promise<void> {
