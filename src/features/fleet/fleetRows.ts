@@ -11,7 +11,7 @@ export type FleetRow =
 
 const nameCollator = new Intl.Collator('en', {numeric: true});
 
-export function sortVesselsByName(vessels: readonly Vessel[]): Vessel[] {
+export function sortVesselsByName<Item extends {name: string}>(vessels: readonly Item[]): Item[] {
   return [...vessels].sort((left, right) => nameCollator.compare(left.name, right.name));
 }
 
