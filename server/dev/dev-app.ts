@@ -18,13 +18,13 @@ function listLanAddresses(): string[] {
 export async function createDevApp(
   environment: NodeJS.ProcessEnv,
 ): Promise<NestExpressApplication> {
-  const {PORT = '3000', PREVIEW_PORT = '8081'} = environment;
+  const {PORT = '3000', EXPO_PORT = '8081', PREVIEW_PORT = '8082'} = environment;
   const lanAddresses = listLanAddresses();
   const previewOrigins = ['localhost', '127.0.0.1'].map(host => `http://${host}:${PREVIEW_PORT}`);
   const redirectUris = [
     APP_REDIRECT_URI,
     ...previewOrigins.map(origin => `${origin}/auth`),
-    ...[...lanAddresses, '127.0.0.1'].map(host => `exp://${host}:${PREVIEW_PORT}/--/auth`),
+    ...[...lanAddresses, '127.0.0.1'].map(host => `exp://${host}:${EXPO_PORT}/--/auth`),
   ];
   const config = parseServerConfig({
     PORT,

@@ -224,7 +224,7 @@ CREATE TABLE "period_locks" (
 	"format_version" integer NOT NULL,
 	"figures" json NOT NULL,
 	"snapshot" json NOT NULL,
-	CONSTRAINT "period_locks_pkey" PRIMARY KEY("vessel_id","year")
+	CONSTRAINT "period_locks_pkey" PRIMARY KEY("company_id","vessel_id","year")
 );
 --> statement-breakpoint
 ALTER TABLE "period_locks" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
@@ -235,7 +235,7 @@ CREATE TABLE "vessel_years" (
 	"format_version" integer NOT NULL,
 	"summary" json NOT NULL,
 	"details" json NOT NULL,
-	CONSTRAINT "vessel_years_pkey" PRIMARY KEY("vessel_id","year")
+	CONSTRAINT "vessel_years_pkey" PRIMARY KEY("company_id","vessel_id","year")
 );
 --> statement-breakpoint
 ALTER TABLE "vessel_years" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint

@@ -25,6 +25,7 @@ export async function createApp(
   const app = await NestFactory.create<NestExpressApplication>(
     AppModule.register(() => config),
     {
+      abortOnError: false,
       bodyParser: false,
       return503OnClosing: true,
       logger: new ConsoleLogger({json: true, logLevels: ['fatal', 'error', 'warn']}),

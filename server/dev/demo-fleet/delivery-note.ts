@@ -20,7 +20,7 @@ export function drawDeliveryNote(vessel: VesselInput, report: NoonReportRecord):
     formatLine('Sample seal', report.id.slice(0, 8).toUpperCase()),
     '\nSupplier ____________   Chief engineer ____________',
   ].join('\n');
-  return sharp({create: {width: 620, height: 820, channels: 3, background: '#F7F3E8'}})
+  return sharp({create: {width: 620, height: 520, channels: 3, background: '#F7F3E8'}})
     .composite([
       {input: {text: {text: pangoMarkup, dpi: 115, width: 540, rgba: true}}, top: 56, left: 40},
     ])

@@ -4,7 +4,7 @@ import {eq, sql} from 'drizzle-orm';
 import {drawDeliveryNote} from './delivery-note.ts';
 import {AURORA_BAY, DEMO_VESSELS, type DemoVessel} from './demo-vessels.ts';
 import {generateLog, type TradingVessel} from './generate-log.ts';
-import {type AuthoredLog, insertLogs} from './insert-logs.ts';
+import {type AuthoredLog, storeLogs} from './store-logs.ts';
 import {plantFindings} from './planted-findings.ts';
 import {seedCompany, seedMember} from './seed-accounts.ts';
 import {getCurrentTime, getUtcYear, getYearStartTime} from '../../../core/common/time.ts';
@@ -14,7 +14,6 @@ import {DatabaseService} from '../../src/database/database.service.ts';
 import {auditEntries} from '../../src/database/tables/company.tables.ts';
 import {LocksService} from '../../src/locks/locks.service.ts';
 import {MediaService} from '../../src/media/media.service.ts';
-import {VesselYearsService} from '../../src/vessel-years/vessel-years.service.ts';
 import {VesselsService} from '../../src/vessels/vessels.service.ts';
 import {DEMO_LOGINS} from '../demo-logins.ts';
 
@@ -65,22 +64,6 @@ async function seedDeliveryNotes(
         .uploadMedia(author, photoId, await drawDeliveryNote(vessel, report));
     }
   }
-}
-
-export function storeLogs(
-  app: INestApplicationContext,
-  companyId: string,
-  logs: AuthoredLog[],
-  years: number[],
-): Promise<void> {
-  const vesselYears = app.get(VesselYearsService);
-  return app.get(DatabaseService).runTenantTransaction(companyId, async transaction => {
-    await insertLogs(transaction, logs);
-    for (const log of logs) {
-      const vessel = await vesselYears.beginVesselWrite(transaction, log.vessel.id);
-      await vesselYears.recalculateYears(transaction, vessel, years);
-    }
-  });
 }
 
 /** Creates Halden Shipping with reports from the start of the year before last, which is locked. */

@@ -22,8 +22,8 @@ export class AccountsController {
 
   @Get()
   @ApiOkResponse({standardSchema: profileSchema})
-  getProfile(@CurrentUser() user: SessionUser): Profile {
-    return profileSchema.parse(user);
+  getProfile(@CurrentUser() user: SessionUser): Promise<Profile> {
+    return this.accounts.getProfile(user);
   }
 
   @Patch()

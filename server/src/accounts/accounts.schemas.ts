@@ -14,6 +14,7 @@ const membershipSchema = z
     companyName: z.string(),
     role: roleSchema,
     vesselIds: z.array(z.uuid()),
+    adminNames: z.array(z.string()),
   })
   .meta({id: 'Membership'});
 

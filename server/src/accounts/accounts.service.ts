@@ -6,7 +6,6 @@ import {
   type PasswordResetForm,
   type Profile,
   type ProfilePatch,
-  profileSchema,
   type SignInForm,
   type SignUpForm,
 } from './accounts.schemas.ts';
@@ -69,11 +68,22 @@ export class AccountsService {
     return this.members.createOperatorResetCode(user.id);
   }
 
+  async getProfile({userId, email, displayName, rank, membership}: SessionUser): Promise<Profile> {
+    const adminNames = membership ? await this.members.listAdminNames(membership.companyId) : [];
+    return {
+      userId,
+      email,
+      displayName,
+      rank,
+      membership: membership && {...membership, adminNames},
+    };
+  }
+
   async updateProfile(user: SessionUser, patch: ProfilePatch): Promise<Profile> {
     const {displayName, rank} = {...user, ...patch};
     const changes = {displayName, rank: rank === '' ? null : rank};
     await this.repository.updateProfile(user.userId, changes);
-    return profileSchema.parse({...user, ...changes});
+    return this.getProfile({...user, ...changes});
   }
 
   async deleteAccount({userId, membership}: SessionUser): Promise<void> {

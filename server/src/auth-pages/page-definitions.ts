@@ -37,7 +37,7 @@ const EMAIL_FIELD: FieldDefinition = {
   type: 'email',
   autocomplete: 'username',
   autocapitalize: 'none',
-  invalidText: 'Enter your email, like name@company.com.',
+  invalidText: 'Enter a valid email address.',
 };
 
 const PASSWORD_FIELD: FieldDefinition = {

@@ -7,7 +7,7 @@ import {renderFormPage, renderInvalidLinkPage} from './page-templates.ts';
 import type {ApiErrorBody} from '../common/api-error.schemas.ts';
 import {ApiExceptionFilter} from '../common/api-exception.filter.ts';
 
-/** Answers a refused submission with its form, which keeps the typed values. */
+/** Answers a refused submission with its form, which keeps the typed values but a password. */
 @Catch()
 export class PageExceptionFilter extends ApiExceptionFilter {
   constructor(private readonly pageName: PageName) {

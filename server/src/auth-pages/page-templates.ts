@@ -34,7 +34,7 @@ function renderDocument(title: string, introduction: string, contentHtml: string
 
 function renderField(field: FieldDefinition, submission?: RefusedSubmission): string {
   const {name, label, type, autocomplete, autocapitalize, hint = ''} = field;
-  const value = submission?.values[name];
+  const value = type === 'password' ? '' : submission?.values[name];
   const fieldError = submission?.error.fieldErrors?.find(({path}) => path === name);
   const message = fieldError ? (ERROR_TEXTS[fieldError.code] ?? field.invalidText) : hint;
   return `

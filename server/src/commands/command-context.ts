@@ -20,7 +20,7 @@ export async function runInCommandContext<Result>(
 ): Promise<Result> {
   const context = await NestFactory.createApplicationContext(
     {module: CommandModule, imports: [DatabaseModule.register(() => databaseUrl)]},
-    {logger: ['error']},
+    {abortOnError: false, logger: ['error']},
   );
   try {
     return await callback(context);

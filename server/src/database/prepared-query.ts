@@ -4,6 +4,11 @@ import type {Transaction} from './database.service.ts';
 
 type PlaceholderValues = Record<string, unknown>;
 
+export type PreparedQuery<Result> = (
+  transaction: Transaction,
+  values?: PlaceholderValues,
+) => Promise<Result>;
+
 interface Statement<Result> {
   execute(values?: PlaceholderValues): Promise<Result>;
 }
@@ -14,7 +19,7 @@ interface Statement<Result> {
  */
 export function prepareQuery<Result>(
   buildQuery: (transaction: Transaction) => {prepare(name: string): Statement<Result>},
-): (transaction: Transaction, values?: PlaceholderValues) => Promise<Result> {
+): PreparedQuery<Result> {
   const statements = new WeakMap<Transaction, Statement<Result>>();
   return (transaction, values) => {
     const statement = statements.get(transaction) ?? buildQuery(transaction).prepare(randomUUID());

@@ -4,7 +4,8 @@ import {randomUUID} from 'node:crypto';
 import {InvitesRepository} from './invites.repository.ts';
 import type {Invite, InviteInput} from './invites.schemas.ts';
 import {addHours, getCurrentTime} from '../../../core/common/time.ts';
-import {type Profile, profileSchema} from '../accounts/accounts.schemas.ts';
+import type {Profile} from '../accounts/accounts.schemas.ts';
+import {AccountsService} from '../accounts/accounts.service.ts';
 import {AuditService} from '../audit/audit.service.ts';
 import {assertCanManageCompany, type CompanyActor, type SessionUser} from '../common/actor.ts';
 import {ApiError} from '../common/api-error.ts';
@@ -21,6 +22,7 @@ function createInviteInvalidError(): ApiError {
 @Injectable()
 export class InvitesService {
   constructor(
+    private readonly accounts: AccountsService,
     private readonly audit: AuditService,
     private readonly database: DatabaseService,
     private readonly members: MembersService,
@@ -80,13 +82,17 @@ export class InvitesService {
       throw createInviteInvalidError();
     }
     const author = {companyId: company.companyId, userId: user.userId};
-    return this.database.runCompanyWideTransaction(company.companyId, async transaction => {
-      const access = await this.repository.consumeInvite(transaction, code, user.userId);
-      if (!access) {
-        throw createInviteInvalidError();
-      }
-      await this.members.joinCompany(transaction, author, access);
-      return profileSchema.parse({...user, membership: {...company, ...access}});
-    });
+    const membership = await this.database.runCompanyWideTransaction(
+      company.companyId,
+      async transaction => {
+        const access = await this.repository.consumeInvite(transaction, code, user.userId);
+        if (!access) {
+          throw createInviteInvalidError();
+        }
+        await this.members.joinCompany(transaction, author, access);
+        return {...company, ...access};
+      },
+    );
+    return this.accounts.getProfile({...user, membership});
   }
 }

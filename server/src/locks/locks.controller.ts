@@ -1,13 +1,9 @@
 import {Body, Get, Put, Query} from '@nestjs/common';
 import {ApiOkResponse} from '@nestjs/swagger';
 
-import {
-  type LockInput,
-  lockInputSchema,
-  type PeriodLock,
-  periodLockSchema,
-} from './locks.schemas.ts';
+import {type PeriodLock, periodLockSchema} from './locks.schemas.ts';
 import {LocksService} from './locks.service.ts';
+import {type LockInput, lockInputSchema} from '../../../core/compliance/lockSchemas.ts';
 import {CurrentActor} from '../common/access.decorators.ts';
 import type {CompanyActor} from '../common/actor.ts';
 import {ApiController} from '../common/api-controller.decorator.ts';

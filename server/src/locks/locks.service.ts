@@ -1,6 +1,7 @@
 import {Injectable} from '@nestjs/common';
 
-import type {LockInput, PeriodLock} from './locks.schemas.ts';
+import type {PeriodLock} from './locks.schemas.ts';
+import type {LockInput} from '../../../core/compliance/lockSchemas.ts';
 import {AuditService} from '../audit/audit.service.ts';
 import {assertCanManageCompany, type CompanyActor} from '../common/actor.ts';
 import {DatabaseService, type Transaction} from '../database/database.service.ts';

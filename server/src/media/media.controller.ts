@@ -27,7 +27,7 @@ import {createFieldError} from '../common/api-error.ts';
 import {ApiCreationResponse, respondWithCreation} from '../common/idempotent-creation.ts';
 import {type IdParams, idParamsSchema} from '../common/query.schemas.ts';
 
-const UPLOAD_LIMITS = {fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10, fieldSize: 1024};
+const UPLOAD_LIMITS = {fileSize: MAX_UPLOAD_BYTES, files: 1, fields: 10};
 
 @ApiController('media')
 export class MediaController {

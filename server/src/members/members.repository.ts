@@ -4,10 +4,20 @@ import {and, arrayContains, asc, eq, inArray, isNull, or, sql} from 'drizzle-orm
 import type {Member, MemberAccess} from './members.schemas.ts';
 import type {Author} from '../common/actor.ts';
 import type {Transaction} from '../database/database.service.ts';
+import {prepareQuery} from '../database/prepared-query.ts';
 import {users} from '../database/tables/account.tables.ts';
 import {NOW} from '../database/tables/columns.ts';
 import {invites, members, resetCodes} from '../database/tables/company.tables.ts';
 import {vessels} from '../database/tables/vessel.tables.ts';
+
+const queryAdmins = prepareQuery(transaction =>
+  transaction
+    .select({displayName: users.displayName})
+    .from(members)
+    .innerJoin(users, eq(users.id, members.userId))
+    .where(and(isNull(members.removedAt), eq(members.role, 'admin')))
+    .orderBy(users.displayName),
+);
 
 @Injectable()
 export class MembersRepository {
@@ -28,8 +38,8 @@ export class MembersRepository {
       .orderBy(sql`lower(${users.displayName})`, asc(users.email));
   }
 
-  countAdmins(transaction: Transaction): Promise<number> {
-    return transaction.$count(members, and(isNull(members.removedAt), eq(members.role, 'admin')));
+  async listAdminNames(transaction: Transaction): Promise<string[]> {
+    return (await queryAdmins(transaction)).map(admin => admin.displayName);
   }
 
   /** Returns false if the user is a current member of this company. */

@@ -31,6 +31,12 @@ export class MembersService {
     );
   }
 
+  listAdminNames(companyId: string): Promise<string[]> {
+    return this.database.readTenantSnapshot(companyId, transaction =>
+      this.repository.listAdminNames(transaction),
+    );
+  }
+
   updateMember(actor: CompanyActor, userId: string, patch: MemberPatch): Promise<Member> {
     return this.runAdminTransaction(actor, async transaction => {
       const member = await this.getMember(transaction, userId);
@@ -133,7 +139,7 @@ export class MembersService {
   }
 
   private async revokeRole(transaction: Transaction, {userId, role}: Member): Promise<void> {
-    if (role === 'admin' && (await this.repository.countAdmins(transaction)) === 1) {
+    if (role === 'admin' && (await this.repository.listAdminNames(transaction)).length === 1) {
       throw new ApiError('last_admin', `user ${userId} is the company's only admin`);
     }
     await this.repository.deleteCodes(transaction, userId);

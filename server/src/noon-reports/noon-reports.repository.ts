@@ -4,13 +4,19 @@ import {and, desc, eq, sql} from 'drizzle-orm';
 import type {NoonReport} from './noon-reports.schemas.ts';
 import type {NoonReportRecord} from '../../../core/noonReport/noonReportSchemas.ts';
 import type {Author} from '../common/actor.ts';
-import {requireFirst} from '../common/api-error.ts';
+import {createNotFoundError} from '../common/api-error.ts';
 import type {Transaction} from '../database/database.service.ts';
+import {selectJsonObject} from '../database/json-object.sql.ts';
 import {prepareQuery} from '../database/prepared-query.ts';
 import {NOW} from '../database/tables/columns.ts';
 import {FUEL_LIST_NAMES, FUEL_TABLES, noonReports} from '../database/tables/log.tables.ts';
 import {selectUserName} from '../database/user-name.sql.ts';
-import {isInReportRange, reportRecordSelection} from '../vessel-years/report-log.repository.ts';
+import {
+  isInReportRange,
+  ReportLogRepository,
+  reportRecordSelection,
+  type WithoutFuel,
+} from '../vessel-years/report-log.repository.ts';
 
 export type StoredReport = Omit<NoonReport, 'co2Tonnes' | 'findings' | 'photoUrls'>;
 
@@ -22,25 +28,25 @@ export interface ReportRange {
   limit: number;
 }
 
-const storedReportSelection = {
+const storedReport = selectJsonObject<WithoutFuel<StoredReport>>({
   ...reportRecordSelection,
   createdBy: noonReports.createdBy,
   createdByName: selectUserName(noonReports.createdBy),
   createdAt: noonReports.createdAt,
   updatedAt: noonReports.updatedAt,
   version: noonReports.version,
-};
+});
 
 const queryReport = prepareQuery(transaction =>
   transaction
-    .select(storedReportSelection)
+    .select({report: storedReport})
     .from(noonReports)
     .where(eq(noonReports.id, sql.placeholder('id'))),
 );
 
 const queryReports = prepareQuery(transaction =>
   transaction
-    .select(storedReportSelection)
+    .select({report: storedReport})
     .from(noonReports)
     .where(isInReportRange)
     .orderBy(desc(noonReports.reportTime))
@@ -63,18 +69,25 @@ async function insertFuelRows(
 
 @Injectable()
 export class NoonReportsRepository {
+  constructor(private readonly reportLog: ReportLogRepository) {}
+
   async findReport(transaction: Transaction, id: string): Promise<StoredReport | undefined> {
-    const [report] = await queryReport(transaction, {id});
+    const rows = await queryReport(transaction, {id});
+    const [report] = await this.reportLog.attachFuel(transaction, rows);
     return report;
   }
 
   async getReport(transaction: Transaction, id: string): Promise<StoredReport> {
-    return requireFirst(await queryReport(transaction, {id}), 'noon report', id);
+    const report = await this.findReport(transaction, id);
+    if (!report) {
+      throw createNotFoundError('noon report', id);
+    }
+    return report;
   }
 
   /** Newest first. The last report before `range.startTime` follows, if the limit allows. */
-  listReports(transaction: Transaction, range: ReportRange): Promise<StoredReport[]> {
-    return queryReports(transaction, {...range});
+  async listReports(transaction: Transaction, range: ReportRange): Promise<StoredReport[]> {
+    return this.reportLog.attachFuel(transaction, await queryReports(transaction, {...range}));
   }
 
   async insertReport(

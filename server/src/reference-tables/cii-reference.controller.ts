@@ -35,7 +35,7 @@ export class CiiReferenceController {
     @CurrentActor() actor: CompanyActor,
     @Body({schema: ciiReferenceBodySchema}) input: CiiReferenceInput,
   ): Promise<CiiReference> {
-    return this.ciiReference.updateCiiReference(actor, input.rows);
+    return this.ciiReference.updateCiiReference(actor, input);
   }
 
   @Get('versions')

@@ -1,11 +1,16 @@
 import {Injectable} from '@nestjs/common';
 
 import {CiiReferenceRepository} from './cii-reference.repository.ts';
-import type {CiiReference, CiiReferenceVersion} from './reference-tables.schemas.ts';
+import type {
+  CiiReference,
+  CiiReferenceInput,
+  CiiReferenceVersion,
+} from './reference-tables.schemas.ts';
 import type {CiiReferenceRow} from '../../../core/cii/ciiReferenceSchemas.ts';
 import {type AuditFields, prefixFields} from '../audit/audit-changes.ts';
 import {AuditService} from '../audit/audit.service.ts';
 import {assertCanManageCompany, type CompanyActor} from '../common/actor.ts';
+import {assertVersion} from '../common/api-error.ts';
 import {DatabaseService} from '../database/database.service.ts';
 
 function flattenRow(row: CiiReferenceRow): AuditFields {
@@ -40,10 +45,14 @@ export class CiiReferenceService {
     );
   }
 
-  updateCiiReference(actor: CompanyActor, rows: CiiReferenceRow[]): Promise<CiiReference> {
+  updateCiiReference(
+    actor: CompanyActor,
+    {rows, baseVersion}: CiiReferenceInput,
+  ): Promise<CiiReference> {
     assertCanManageCompany(actor);
     return this.database.runCompanyWideTransaction(actor.companyId, async transaction => {
       const current = await this.repository.getReference(transaction);
+      assertVersion(current, baseVersion ?? current.version);
       const version = current.version + 1;
       await this.repository.insertVersion(transaction, {
         companyId: actor.companyId,

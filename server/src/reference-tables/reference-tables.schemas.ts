@@ -24,7 +24,11 @@ export const factorVersionSchema = emissionFactorSchema
   .extend(authorship)
   .meta({id: 'FactorVersion'});
 
-export const ciiReferenceBodySchema = ciiReferenceInputSchema.meta({id: 'CiiReferenceInput'});
+export const ciiReferenceBodySchema = ciiReferenceInputSchema
+  .extend({
+    baseVersion: versionSchema.optional().describe('If sent, it must be the current version'),
+  })
+  .meta({id: 'CiiReferenceInput'});
 
 export const ciiReferenceQuerySchema = z.object({
   version: z.coerce.number().pipe(versionSchema).optional(),

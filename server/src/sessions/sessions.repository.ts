@@ -1,8 +1,9 @@
 import {Injectable} from '@nestjs/common';
-import {and, eq, gt, isNull, lt, or} from 'drizzle-orm';
+import {and, eq, gt, isNull, lt, or, sql} from 'drizzle-orm';
 
 import type {SessionUser} from '../common/actor.ts';
 import {DatabaseService} from '../database/database.service.ts';
+import {prepareQuery} from '../database/prepared-query.ts';
 import {authorizationCodes, sessions, users} from '../database/tables/account.tables.ts';
 import {NOW} from '../database/tables/columns.ts';
 import {companies, members} from '../database/tables/company.tables.ts';
@@ -14,6 +15,25 @@ interface TokenRotation {
   refreshTokenHash: string;
   expiresAt: string;
 }
+
+const querySessionUser = prepareQuery(database =>
+  database
+    .select({
+      user: {
+        userId: users.id,
+        email: users.email,
+        displayName: users.displayName,
+        rank: users.rank,
+      },
+      company: {companyId: companies.id, companyName: companies.name},
+      member: {role: members.role, vesselIds: members.vesselIds},
+    })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .leftJoin(members, and(eq(members.userId, users.id), isNull(members.removedAt)))
+    .leftJoin(companies, eq(companies.id, members.companyId))
+    .where(eq(sessions.id, sql.placeholder('sessionId'))),
+);
 
 @Injectable()
 export class SessionsRepository {
@@ -67,22 +87,7 @@ export class SessionsRepository {
 
   async findSessionUser(sessionId: string): Promise<SessionUser | undefined> {
     const [row] = await this.database.runUnrestricted(database =>
-      database
-        .select({
-          user: {
-            userId: users.id,
-            email: users.email,
-            displayName: users.displayName,
-            rank: users.rank,
-          },
-          company: {companyId: companies.id, companyName: companies.name},
-          member: {role: members.role, vesselIds: members.vesselIds},
-        })
-        .from(sessions)
-        .innerJoin(users, eq(users.id, sessions.userId))
-        .leftJoin(members, and(eq(members.userId, users.id), isNull(members.removedAt)))
-        .leftJoin(companies, eq(companies.id, members.companyId))
-        .where(eq(sessions.id, sessionId)),
+      querySessionUser(database, {sessionId}),
     );
     if (!row) {
       return undefined;

@@ -1,40 +1,21 @@
 import {Injectable} from '@nestjs/common';
 import {and, between, desc, eq, getTableColumns, gt, lt, type SQL, sql} from 'drizzle-orm';
 
-import type {
-  FuelConsumption,
-  FuelQuantity,
-  NoonReportRecord,
-} from '../../../core/noonReport/noonReportSchemas.ts';
+import type {ReportFuel} from '../../../core/noonReport/consumptionCheck.ts';
+import type {Consumer, NoonReportRecord} from '../../../core/noonReport/noonReportSchemas.ts';
 import type {Transaction} from '../database/database.service.ts';
+import {selectJsonObject} from '../database/json-object.sql.ts';
 import {prepareQuery} from '../database/prepared-query.ts';
-import {
-  bunkerings,
-  fuelConsumptions,
-  noonReports,
-  remainingOnBoard,
-} from '../database/tables/log.tables.ts';
+import {FUEL_TABLES, noonReports} from '../database/tables/log.tables.ts';
 
-function selectFuelRows<Item>(
-  table: typeof fuelConsumptions | typeof remainingOnBoard | typeof bunkerings,
-  columns: SQL,
-): SQL<Item[]> {
-  return sql`(${sql`
-    select coalesce(json_agg(item), '[]') from (
-      select fuel_type as "fuelType", ${columns} from ${table}
-      where vessel_id = ${noonReports.vesselId} and report_time = ${noonReports.reportTime}
-    ) item`})`;
-}
+export type WithoutFuel<Report> = Omit<Report, keyof ReportFuel>;
+type ReportKey = Pick<NoonReportRecord, 'vesselId' | 'reportTime'>;
+type QuantityTuple = [reportTimeMs: number, tonnes: number, fuelType: string];
 
 const {companyId, version, createdBy, createdAt, updatedAt, ...recordColumns} =
   getTableColumns(noonReports);
 
-export const reportRecordSelection = {
-  ...recordColumns,
-  fuelConsumptions: selectFuelRows<FuelConsumption>(fuelConsumptions, sql`consumer, tonnes`),
-  remainingOnBoard: selectFuelRows<FuelQuantity>(remainingOnBoard, sql`tonnes`),
-  bunkerings: selectFuelRows<FuelQuantity>(bunkerings, sql`tonnes`),
-};
+export const reportRecordSelection = recordColumns;
 
 const {reportTime} = noonReports;
 const isOfVessel = eq(noonReports.vesselId, sql.placeholder('vesselId'));
@@ -53,7 +34,33 @@ export const isInReportRange = and(
 );
 
 const queryReports = prepareQuery(transaction =>
-  transaction.select(reportRecordSelection).from(noonReports).where(isInReportRange),
+  transaction
+    .select({report: selectJsonObject<WithoutFuel<NoonReportRecord>>(reportRecordSelection)})
+    .from(noonReports)
+    .where(isInReportRange)
+    .orderBy(desc(reportTime)),
+);
+
+function selectFuelTuples<Tuple>(listName: keyof ReportFuel, keyColumns: SQL): SQL<Tuple[]> {
+  const reportTimeMs = sql`round(date_part('epoch', report_time) * 1000)::bigint`;
+  return sql`array_to_json(array(
+    select json_build_array(${reportTimeMs}, tonnes, ${keyColumns}) from ${FUEL_TABLES[listName]}
+    where vessel_id = ${sql.placeholder('vesselId')}
+      and report_time between ${sql.placeholder('startTime')} and ${sql.placeholder('endTime')}
+    order by report_time, ${keyColumns}))`;
+}
+
+const queryFuel = prepareQuery(transaction =>
+  transaction
+    .select({
+      fuelConsumptions: selectFuelTuples<[...QuantityTuple, Consumer]>(
+        'fuelConsumptions',
+        sql`fuel_type, consumer`,
+      ),
+      remainingOnBoard: selectFuelTuples<QuantityTuple>('remainingOnBoard', sql`fuel_type`),
+      bunkerings: selectFuelTuples<QuantityTuple>('bunkerings', sql`fuel_type`),
+    })
+    .from(sql`(select) single_row`),
 );
 
 const queryPreviousReportTime = prepareQuery(transaction =>
@@ -78,13 +85,49 @@ const queryNextReportTime = prepareQuery(transaction =>
 @Injectable()
 export class ReportLogRepository {
   /** Returns the reports from `startTime` to `endTime`, and the last report before them. */
-  listReports(
+  async listReports(
     transaction: Transaction,
     vesselId: string,
     startTime: string,
     endTime: string,
   ): Promise<NoonReportRecord[]> {
-    return queryReports(transaction, {vesselId, startTime, endTime});
+    const rows = await queryReports(transaction, {vesselId, startTime, endTime});
+    return this.attachFuel(transaction, rows);
+  }
+
+  /** Adds their fuel lists to `rows`, which are consecutive reports of a vessel, newest first. */
+  async attachFuel<Row extends ReportKey>(
+    transaction: Transaction,
+    rows: {report: Row}[],
+  ): Promise<(Row & ReportFuel)[]> {
+    const [newest, oldest] = [rows[0]?.report, rows.at(-1)?.report];
+    if (!newest || !oldest) {
+      return [];
+    }
+    const reports = rows.map(({report}) =>
+      Object.assign<Row, ReportFuel>(report, {
+        fuelConsumptions: [],
+        remainingOnBoard: [],
+        bunkerings: [],
+      }),
+    );
+    const reportsByTimeMs = new Map(reports.map(report => [Date.parse(report.reportTime), report]));
+    const range = {
+      vesselId: newest.vesselId,
+      startTime: oldest.reportTime,
+      endTime: newest.reportTime,
+    };
+    for (const tuples of await queryFuel(transaction, range)) {
+      for (const [timeMs, tonnes, fuelType, consumer] of tuples.fuelConsumptions) {
+        reportsByTimeMs.get(timeMs)?.fuelConsumptions.push({fuelType, consumer, tonnes});
+      }
+      for (const listName of ['remainingOnBoard', 'bunkerings'] as const) {
+        for (const [timeMs, tonnes, fuelType] of tuples[listName]) {
+          reportsByTimeMs.get(timeMs)?.[listName].push({fuelType, tonnes});
+        }
+      }
+    }
+    return reports;
   }
 
   async findPreviousReportTime(

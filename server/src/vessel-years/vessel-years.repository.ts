@@ -52,7 +52,7 @@ const upsertTotals = prepareQuery(transaction =>
       details: sql.placeholder('details'),
     })
     .onConflictDoUpdate({
-      target: [vesselYears.vesselId, vesselYears.year],
+      target: [vesselYears.companyId, vesselYears.vesselId, vesselYears.year],
       set: {
         formatVersion: TOTALS_FORMAT_VERSION,
         summary: sql`excluded.summary`,

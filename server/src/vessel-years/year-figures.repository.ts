@@ -1,5 +1,5 @@
 import {Injectable} from '@nestjs/common';
-import {and, eq, lt, sql} from 'drizzle-orm';
+import {and, eq, lt, type SQL, sql} from 'drizzle-orm';
 
 import {lockStateSelection} from './period-locks.repository.ts';
 import type {VesselRow} from './vessel-years.repository.ts';
@@ -7,7 +7,8 @@ import type {LockState} from './vessel-years.schemas.ts';
 import type {YearFigures} from '../../../core/compliance/complianceSchemas.ts';
 import type {YearSummary} from '../../../core/totals/aggregateVesselYear.ts';
 import type {Transaction} from '../database/database.service.ts';
-import {prepareQuery} from '../database/prepared-query.ts';
+import {selectJsonObject} from '../database/json-object.sql.ts';
+import {type PreparedQuery, prepareQuery} from '../database/prepared-query.ts';
 import {periodLocks, vessels, vesselYears} from '../database/tables/vessel.tables.ts';
 
 /** What is stored for a year's headline figures. `summary` is null for a year without reports. */
@@ -30,6 +31,30 @@ export const figureSourceSelection = {
 };
 
 export const VESSEL_ORDER = [sql`lower(${vessels.name})`, vessels.imoNumber];
+
+/** Joins a vessel to its row of `table` for the placeholder `year`. */
+export function matchVesselYear(table: typeof vesselYears | typeof periodLocks): SQL | undefined {
+  return and(eq(table.vesselId, vessels.id), eq(table.year, sql.placeholder('year')));
+}
+
+function prepareFleetYearQuery(filter?: SQL): PreparedQuery<FleetYearRow[]> {
+  return prepareQuery(transaction =>
+    transaction
+      .select({
+        vessel: selectJsonObject<FleetYearRow['vessel']>(vesselSelection),
+        lockState: lockStateSelection,
+        ...figureSourceSelection,
+      })
+      .from(vessels)
+      .leftJoin(vesselYears, matchVesselYear(vesselYears))
+      .leftJoin(periodLocks, matchVesselYear(periodLocks))
+      .where(filter)
+      .orderBy(...VESSEL_ORDER),
+  );
+}
+
+const queryFleetYear = prepareFleetYearQuery();
+const queryVesselYear = prepareFleetYearQuery(eq(vessels.id, sql.placeholder('vesselId')));
 
 const queryEarlierYears = prepareQuery(transaction =>
   transaction
@@ -55,13 +80,7 @@ export class YearFiguresRepository {
     year: number,
     vesselId?: string,
   ): Promise<FleetYearRow[]> {
-    return transaction
-      .select({vessel: vesselSelection, lockState: lockStateSelection, ...figureSourceSelection})
-      .from(vessels)
-      .leftJoin(vesselYears, and(eq(vesselYears.vesselId, vessels.id), eq(vesselYears.year, year)))
-      .leftJoin(periodLocks, and(eq(periodLocks.vesselId, vessels.id), eq(periodLocks.year, year)))
-      .where(vesselId ? eq(vessels.id, vesselId) : undefined)
-      .orderBy(...VESSEL_ORDER);
+    return (vesselId ? queryVesselYear : queryFleetYear)(transaction, {year, vesselId});
   }
 
   listEarlierYears(

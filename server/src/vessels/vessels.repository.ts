@@ -1,8 +1,10 @@
 import {Injectable} from '@nestjs/common';
-import {and, desc, eq, getTableColumns, sql} from 'drizzle-orm';
+import {eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
 
 import type {Vessel} from './vessels.schemas.ts';
 import type {Transaction} from '../database/database.service.ts';
+import {selectJsonObject} from '../database/json-object.sql.ts';
+import {type PreparedQuery, prepareQuery} from '../database/prepared-query.ts';
 import {noonReports, voyages} from '../database/tables/log.tables.ts';
 import {periodLocks, vessels, vesselYears} from '../database/tables/vessel.tables.ts';
 import type {VesselRow} from '../vessel-years/vessel-years.repository.ts';
@@ -10,12 +12,49 @@ import {voyageRecordSelection} from '../vessel-years/voyage-log.repository.ts';
 import {
   type FigureSource,
   figureSourceSelection,
+  matchVesselYear,
   VESSEL_ORDER,
 } from '../vessel-years/year-figures.repository.ts';
 
-type VesselOverview = Omit<Vessel, 'ciiRating'> & FigureSource;
+/** The vessel's `ciiRating` is left for the caller to resolve from the figure source. */
+type VesselOverview = FigureSource & {vessel: Omit<Vessel, 'ciiRating'>};
 
-const {companyId: _companyId, ...vesselColumns} = getTableColumns(vessels);
+const {companyId, ...vesselColumns} = getTableColumns(vessels);
+const {id, departurePort, departureTime, arrivalPort, arrivalTime} = voyageRecordSelection;
+
+const vesselSelection = {
+  ...vesselColumns,
+  currentVoyage: sql`(
+    select ${selectJsonObject({id, departurePort, departureTime, arrivalPort, arrivalTime})}
+    from ${voyages} where vessel_id = ${vessels.id} order by departure_time desc limit 1)`,
+  latestReportTime: noonReports.reportTime,
+  latestReportStatus: noonReports.status,
+  firstDataYear: sql`(select min(year) from ${vesselYears} where vessel_id = ${vessels.id})`,
+  lockedYears: sql`array(select year from ${periodLocks} where vessel_id = ${vessels.id} order by year)`,
+};
+
+const latestReport = sql`(
+  select report_time, status from ${noonReports} where vessel_id = ${vessels.id}
+  order by report_time desc limit 1) ${noonReports}`;
+
+function prepareOverviewQuery(filter?: SQL): PreparedQuery<VesselOverview[]> {
+  return prepareQuery(transaction =>
+    transaction
+      .select({
+        vessel: selectJsonObject<VesselOverview['vessel']>(vesselSelection),
+        ...figureSourceSelection,
+      })
+      .from(vessels)
+      .leftJoinLateral(latestReport, sql`true`)
+      .leftJoin(vesselYears, matchVesselYear(vesselYears))
+      .leftJoin(periodLocks, matchVesselYear(periodLocks))
+      .where(filter)
+      .orderBy(...VESSEL_ORDER),
+  );
+}
+
+const queryOverviews = prepareOverviewQuery();
+const queryOverview = prepareOverviewQuery(eq(vessels.id, sql.placeholder('vesselId')));
 
 @Injectable()
 export class VesselsRepository {
@@ -25,46 +64,7 @@ export class VesselsRepository {
     year: number,
     vesselId?: string,
   ): Promise<VesselOverview[]> {
-    const voyage = transaction
-      .select({
-        id: voyages.id,
-        departurePort: voyageRecordSelection.departurePort.as('departure_port'),
-        departureTime: voyages.departureTime,
-        arrivalPort: voyageRecordSelection.arrivalPort.as('arrival_port'),
-        arrivalTime: voyages.arrivalTime,
-      })
-      .from(voyages)
-      .where(eq(voyages.vesselId, vessels.id))
-      .orderBy(desc(voyages.departureTime))
-      .limit(1)
-      .as('voyage');
-    const report = transaction
-      .select({reportTime: noonReports.reportTime, status: noonReports.status})
-      .from(noonReports)
-      .where(eq(noonReports.vesselId, vessels.id))
-      .orderBy(desc(noonReports.reportTime))
-      .limit(1)
-      .as('report');
-    const {id, departurePort, departureTime, arrivalPort, arrivalTime} = voyage;
-    return transaction
-      .select({
-        ...vesselColumns,
-        ...figureSourceSelection,
-        currentVoyage: {id, departurePort, departureTime, arrivalPort, arrivalTime},
-        latestReportTime: report.reportTime,
-        latestReportStatus: report.status,
-        firstDataYear: sql<number | null>`
-          (select min(year) from ${vesselYears} where vessel_id = ${vessels.id})`,
-        lockedYears: sql<number[]>`
-          array(select year from ${periodLocks} where vessel_id = ${vessels.id} order by year)`,
-      })
-      .from(vessels)
-      .leftJoinLateral(voyage, sql`true`)
-      .leftJoinLateral(report, sql`true`)
-      .leftJoin(vesselYears, and(eq(vesselYears.vesselId, vessels.id), eq(vesselYears.year, year)))
-      .leftJoin(periodLocks, and(eq(periodLocks.vesselId, vessels.id), eq(periodLocks.year, year)))
-      .where(vesselId ? eq(vessels.id, vesselId) : undefined)
-      .orderBy(...VESSEL_ORDER);
+    return (vesselId ? queryOverview : queryOverviews)(transaction, {year, vesselId});
   }
 
   async insertVessel(transaction: Transaction, vessel: typeof vessels.$inferInsert): Promise<void> {

@@ -125,9 +125,9 @@ export class VesselsService {
     const year = getUtcYear(getCurrentTime());
     const tables = await this.results.getReferenceTables(transaction);
     const overviews = await this.repository.listOverviews(transaction, year, id);
-    return overviews.map(({summary, lockedFigures, ...vessel}) => ({
-      ...vessel,
-      ciiRating: resolveYearFigures(vessel, year, {summary, lockedFigures}, tables).ciiRating,
-    }));
+    return overviews.map(overview => {
+      const {ciiRating} = resolveYearFigures(overview.vessel, year, overview, tables);
+      return Object.assign(overview.vessel, {ciiRating});
+    });
   }
 }

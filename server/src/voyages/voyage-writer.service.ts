@@ -4,31 +4,16 @@ import {buildVoyageEvent} from './voyage-audit.ts';
 import {VoyagesRepository} from './voyages.repository.ts';
 import {groupBy} from '../../../core/common/collections.ts';
 import {isBefore} from '../../../core/common/time.ts';
-import {
-  findOverlappingVoyage,
-  findVoyageForReport,
-  isVoyageWriteLocked,
-} from '../../../core/voyage/voyageRules.ts';
+import {findOverlappingVoyage, findVoyageForReport} from '../../../core/voyage/voyageRules.ts';
 import type {VoyageRecord} from '../../../core/voyage/voyageSchemas.ts';
 import {AuditService} from '../audit/audit.service.ts';
 import type {Author} from '../common/actor.ts';
-import {ApiError, createPeriodLockedError} from '../common/api-error.ts';
+import {ApiError} from '../common/api-error.ts';
 import type {RecordWrite} from '../common/record-write.ts';
 import {voyageRouteSchema} from '../common/voyage-route.schemas.ts';
 import type {Transaction} from '../database/database.service.ts';
-import {
-  filterLockedYears,
-  VesselYearsService,
-  type WritableVessel,
-} from '../vessel-years/vessel-years.service.ts';
+import {VesselYearsService, type WritableVessel} from '../vessel-years/vessel-years.service.ts';
 import {VoyageLogRepository} from '../vessel-years/voyage-log.repository.ts';
-
-function assertUnlocked(vessel: WritableVessel, {before, after}: RecordWrite<VoyageRecord>): void {
-  if (isVoyageWriteLocked(before, after, vessel.lockedYears)) {
-    const times = [before, after].flatMap(voyage => [voyage?.departureTime, voyage?.arrivalTime]);
-    throw createPeriodLockedError(filterLockedYears(vessel, times));
-  }
-}
 
 function assertNoOverlap(otherVoyages: VoyageRecord[], voyage: VoyageRecord): void {
   const other = findOverlappingVoyage(otherVoyages, voyage);
@@ -56,7 +41,6 @@ export class VoyageWriterService {
     write: RecordWrite<VoyageRecord>,
   ): Promise<void> {
     const {record, before, after} = write;
-    assertUnlocked(vessel, write);
     const context = await this.listContextVoyages(transaction, write);
     const otherVoyages = context.filter(voyage => voyage.id !== record.id);
     if (after) {

@@ -71,13 +71,11 @@ export class VoyagesRepository {
     author: Author,
     voyage: VoyageRecord,
   ): Promise<void> {
-    await transaction
-      .insert(voyages)
-      .values({
-        ...buildVoyageColumns(voyage),
-        companyId: author.companyId,
-        createdBy: author.userId,
-      });
+    await transaction.insert(voyages).values({
+      ...buildVoyageColumns(voyage),
+      companyId: author.companyId,
+      createdBy: author.userId,
+    });
   }
 
   async updateVoyage(transaction: Transaction, voyage: VoyageRecord): Promise<void> {

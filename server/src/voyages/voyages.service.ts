@@ -5,17 +5,39 @@ import {VoyagePresenterService} from './voyage-presenter.service.ts';
 import {VoyageWriterService} from './voyage-writer.service.ts';
 import {type StoredVoyage, VoyagesRepository} from './voyages.repository.ts';
 import type {Voyage, VoyagePatch, VoyageQuery} from './voyages.schemas.ts';
+import {isVoyageWriteLocked} from '../../../core/voyage/voyageRules.ts';
 import {voyageInputSchema, type VoyageRecord} from '../../../core/voyage/voyageSchemas.ts';
 import {areFieldsEqual} from '../audit/audit-changes.ts';
 import {AuditService} from '../audit/audit.service.ts';
 import {assertCanReportForVessel, type CompanyActor} from '../common/actor.ts';
-import {assertVersion, createNotFoundError, parseInput, requireFirst} from '../common/api-error.ts';
+import {
+  assertVersion,
+  createNotFoundError,
+  createPeriodLockedError,
+  parseInput,
+  requireFirst,
+} from '../common/api-error.ts';
 import type {Creation} from '../common/idempotent-creation.ts';
 import {createPage, type Page} from '../common/pagination.ts';
 import {describeCreate, describeDelete, describeUpdate} from '../common/record-write.ts';
 import {DatabaseService, type Transaction} from '../database/database.service.ts';
 import {VesselYearsRepository} from '../vessel-years/vessel-years.repository.ts';
-import {VesselYearsService, type WritableVessel} from '../vessel-years/vessel-years.service.ts';
+import {
+  filterLockedYears,
+  VesselYearsService,
+  type WritableVessel,
+} from '../vessel-years/vessel-years.service.ts';
+
+function assertUnlocked(
+  vessel: WritableVessel,
+  before: VoyageRecord | null,
+  after: VoyageRecord | null,
+): void {
+  if (isVoyageWriteLocked(before, after, vessel.lockedYears)) {
+    const times = [before, after].flatMap(voyage => [voyage?.departureTime, voyage?.arrivalTime]);
+    throw createPeriodLockedError(filterLockedYears(vessel, times));
+  }
+}
 
 @Injectable()
 export class VoyagesService {
@@ -55,6 +77,7 @@ export class VoyagesService {
       if (isNew) {
         assertCanReportForVessel(actor, vessel.id);
         await this.audit.assertIdIsUnused(transaction, 'voyage', voyage.id);
+        assertUnlocked(vessel, null, voyage);
         await this.writer.applyWrite(transaction, actor, vessel, describeCreate(voyage));
       }
       return {entity: await this.readVoyage(transaction, voyage.id), isNew};
@@ -70,6 +93,7 @@ export class VoyagesService {
       const {vessel, stored} = await this.beginVoyageWrite(transaction, actor, id);
       const voyage = parseInput(voyageInputSchema, {...stored, ...changes});
       if (!areFieldsEqual(flattenVoyage(stored), flattenVoyage(voyage))) {
+        assertUnlocked(vessel, stored, voyage);
         assertVersion(stored, version);
         await this.writer.applyWrite(transaction, actor, vessel, describeUpdate(stored, voyage));
       }
@@ -80,6 +104,7 @@ export class VoyagesService {
   deleteVoyage(actor: CompanyActor, id: string): Promise<void> {
     return this.database.runTenantTransaction(actor.companyId, async transaction => {
       const {vessel, stored} = await this.beginVoyageWrite(transaction, actor, id);
+      assertUnlocked(vessel, stored, null);
       await this.writer.applyWrite(transaction, actor, vessel, describeDelete(stored));
     });
   }

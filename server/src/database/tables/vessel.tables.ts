@@ -88,7 +88,7 @@ export const vesselYears = pgTable(
     details: json().$type<Omit<VesselYearTotals, 'summary'>>().notNull(),
   },
   table => [
-    primaryKey({name: 'vessel_years_pkey', columns: [table.vesselId, table.year]}),
+    primaryKey({name: 'vessel_years_pkey', columns: [table.companyId, table.vesselId, table.year]}),
     index('vessel_years_company_index').on(table.companyId, table.year),
     createVesselForeignKey(table),
     createTenantPolicy(),
@@ -110,7 +110,7 @@ export const periodLocks = pgTable(
     snapshot: json().$type<YearResult>().notNull(),
   },
   table => [
-    primaryKey({name: 'period_locks_pkey', columns: [table.vesselId, table.year]}),
+    primaryKey({name: 'period_locks_pkey', columns: [table.companyId, table.vesselId, table.year]}),
     index('period_locks_company_index').on(table.companyId, table.year),
     createVesselForeignKey(table),
     createTenantPolicy(),

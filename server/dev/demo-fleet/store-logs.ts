@@ -1,3 +1,4 @@
+import type {INestApplicationContext} from '@nestjs/common';
 import type {PgInsertValue, PgTable} from 'drizzle-orm/pg-core';
 
 import type {GeneratedLog} from './generate-log.ts';
@@ -5,7 +6,7 @@ import {addHours, sortByTime} from '../../../core/common/time.ts';
 import {buildAuditRow} from '../../src/audit/audit-event.ts';
 import type {Author} from '../../src/common/actor.ts';
 import {describeCreate} from '../../src/common/record-write.ts';
-import type {Transaction} from '../../src/database/database.service.ts';
+import {DatabaseService, type Transaction} from '../../src/database/database.service.ts';
 import {auditEntries} from '../../src/database/tables/company.tables.ts';
 import {
   FUEL_LIST_NAMES,
@@ -14,6 +15,7 @@ import {
   voyages,
 } from '../../src/database/tables/log.tables.ts';
 import {buildReportEvent} from '../../src/noon-reports/noon-report-audit.ts';
+import {VesselYearsService} from '../../src/vessel-years/vessel-years.service.ts';
 import {buildVoyageEvent} from '../../src/voyages/voyage-audit.ts';
 import {buildVoyageColumns} from '../../src/voyages/voyages.repository.ts';
 
@@ -56,8 +58,7 @@ async function insertLog(transaction: Transaction, log: AuthoredLog): Promise<vo
   }
 }
 
-/** Stores whole logs with their audit entries in time order. It does not calculate the totals. */
-export async function insertLogs(transaction: Transaction, logs: AuthoredLog[]): Promise<void> {
+async function insertLogs(transaction: Transaction, logs: AuthoredLog[]): Promise<void> {
   for (const log of logs) {
     await insertLog(transaction, log);
   }
@@ -76,4 +77,21 @@ export async function insertLogs(transaction: Transaction, logs: AuthoredLog[]):
     auditEntries,
     sortByTime(auditRows, row => row.at),
   );
+}
+
+/** Stores whole logs in bulk, with audit entries in time order and the totals of `years`. */
+export function storeLogs(
+  app: INestApplicationContext,
+  companyId: string,
+  logs: AuthoredLog[],
+  years: number[],
+): Promise<void> {
+  const vesselYears = app.get(VesselYearsService);
+  return app.get(DatabaseService).runTenantTransaction(companyId, async transaction => {
+    await insertLogs(transaction, logs);
+    for (const log of logs) {
+      const vessel = await vesselYears.beginVesselWrite(transaction, log.vessel.id);
+      await vesselYears.recalculateYears(transaction, vessel, years);
+    }
+  });
 }
