@@ -20,6 +20,7 @@ export type SessionState =
 /** Moves the app between signed out and signed in. The tokens never enter the Redux store. */
 export class SessionController {
   private state: SessionState = {status: 'loading'};
+  private isStopped = false;
 
   constructor(
     private readonly device: DeviceServices,
@@ -28,6 +29,7 @@ export class SessionController {
   ) {}
 
   async restoreSession(): Promise<void> {
+    this.isStopped = false;
     try {
       const credentials = await readCredentials(this.device.secureStorage);
       await (credentials ? this.startSession(credentials) : this.setState({status: 'signedOut'}));
@@ -69,6 +71,11 @@ export class SessionController {
 
   /** Ends background work without signing out. */
   stopSession(): void {
+    this.isStopped = true;
+    this.stopCurrentRuntime();
+  }
+
+  private stopCurrentRuntime(): void {
     if (this.state.status === 'signedIn') {
       this.state.runtime.stopRuntime();
     }
@@ -79,7 +86,13 @@ export class SessionController {
     const onSessionExpire = (): unknown => this.signOut('sessionExpired');
     try {
       const runtime = await startSessionRuntime({device, http, credentials, onSessionExpire});
-      this.setState({status: 'signedIn', runtime});
+      // Two runtimes on one stored queue would overwrite each other's items.
+      this.stopCurrentRuntime();
+      if (this.isStopped) {
+        runtime.stopRuntime();
+      } else {
+        this.setState({status: 'signedIn', runtime});
+      }
     } catch {
       this.setState({status: 'storageUnreadable'});
     }
