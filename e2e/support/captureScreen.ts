@@ -32,10 +32,11 @@ export async function captureScreen(
   for (const {width, height, insets} of PHONES) {
     await devTools.send('Emulation.setSafeAreaInsetsOverride', {insets});
     await page.setViewportSize({width, height});
+    await page.waitForTimeout(LAYOUT_DELAY_MS);
     if (isFullLength) {
-      await page.waitForTimeout(LAYOUT_DELAY_MS);
       const fullHeight = Math.min(height + (await measureOverflow(page)), MAX_HEIGHT);
       await page.setViewportSize({width, height: fullHeight});
+      await page.waitForTimeout(LAYOUT_DELAY_MS);
     }
     for (const colorScheme of ['dark', 'light'] as const) {
       await page.emulateMedia({colorScheme});

@@ -473,6 +473,7 @@ export type Membership = {
   companyName: string;
   role: Role;
   vesselIds: string[];
+  adminNames: string[];
 };
 export type Profile = {
   userId: string;
@@ -979,6 +980,8 @@ export type CiiReference = {
 };
 export type CiiReferenceInput = {
   rows: CiiReferenceRow[];
+  /** If sent, it must be the current version */
+  baseVersion?: number;
 };
 export type CiiReferenceVersion = {
   version: number;

@@ -25,15 +25,17 @@ export function useRecordDeletion(): (deletion: RecordDeletion) => Promise<boole
       title: `Delete ${description}?`,
       message: local.stored
         ? 'The year’s results are recalculated, and the audit log records the deletion.'
-        : 'It has not been confirmed by the server, and will not be sent.',
+        : 'It is removed from this phone. If you are offline and it had already reached the server, it reappears when you reconnect.',
       confirmLabel: 'Delete',
       isDestructive: true,
     });
     if (!isConfirmed) {
       return false;
     }
-    const error = local.stored && (await deleteOnServer({id})).error;
-    if (error) {
+    // An unconfirmed record may be on the server too, because its response may have been lost.
+    const isUnconfirmed = !local.stored && !local.queueItem?.base;
+    const {error} = await deleteOnServer({id});
+    if (error && !(isUnconfirmed && (error.code === 'not_found' || error.code === 'unreachable'))) {
       showFailureToast(error);
       return false;
     }

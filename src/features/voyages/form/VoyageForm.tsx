@@ -69,7 +69,9 @@ export function VoyageForm(props: VoyageFormProps): ReactElement {
   async function queueVoyages(record: VoyageRecord, closedVoyage?: VoyageRecord): Promise<void> {
     const earlierVoyage = voyages.find(other => other.record.id === closedVoyage?.id);
     if (closedVoyage && earlierVoyage) {
-      await queue.saveVoyage(closedVoyage, startEdit<VoyageRecord>(earlierVoyage).base);
+      // This form does not show the earlier voyage, so a conflict of its unsent edit must remain.
+      const base = earlierVoyage.queueItem?.base ?? startEdit<VoyageRecord>(earlierVoyage).base;
+      await queue.saveVoyage(closedVoyage, base);
     }
     await queue.saveVoyage(record, edit ? resolveEditBase(edit.base, voyage?.stored) : null);
   }
