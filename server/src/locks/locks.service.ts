@@ -6,11 +6,13 @@ import {AuditService} from '../audit/audit.service.ts';
 import {assertCanManageCompany, type CompanyActor} from '../common/actor.ts';
 import {DatabaseService, type Transaction} from '../database/database.service.ts';
 import {PeriodLocksRepository} from '../vessel-years/period-locks.repository.ts';
+import {lockStateSchema} from '../vessel-years/vessel-years.schemas.ts';
 import {VesselYearsService, type WritableVessel} from '../vessel-years/vessel-years.service.ts';
 import {type VesselYear, YearResultsService} from '../vessel-years/year-results.service.ts';
 
-function buildPeriodLock({vessel, lockState, figures}: VesselYear): PeriodLock {
+function buildPeriodLock({vessel, figures}: VesselYear): PeriodLock {
   const {year, hasData, findingCount} = figures;
+  const lockState = lockStateSchema.parse(vessel);
   return {vesselId: vessel.id, vesselName: vessel.name, year, hasData, findingCount, ...lockState};
 }
 
