@@ -1,7 +1,7 @@
 import escapeHtml from 'escape-html';
 
 import type {ExportDocument, Fact, Section} from './exportDocument';
-import {renderBlockFragments, renderFactValue, renderNote} from './htmlBlocks';
+import {renderFactValue, renderFragments, renderNote} from './htmlBlocks';
 import {buildPrintStyles} from './printStyles';
 import {lightColors} from '../../../theme/colors';
 
@@ -20,7 +20,7 @@ function wrapUnbreakable(html: string): string {
 /** The heading shares an element with the first fragment, because WebKit ignores `break-after: avoid`. */
 function renderSection({title, blocks}: Section, sectionIndex: number): string {
   const heading = `<h2><span>${sectionIndex + 1}</span> ${escapeHtml(title)}</h2>`;
-  const [firstFragment = '', ...otherFragments] = blocks.flatMap(renderBlockFragments);
+  const [firstFragment = '', ...otherFragments] = renderFragments(blocks);
   const fragments = [heading + firstFragment, ...otherFragments];
   return `<section>${fragments.map(wrapUnbreakable).join('\n')}</section>`;
 }

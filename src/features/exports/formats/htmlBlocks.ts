@@ -4,7 +4,7 @@ import type {Block, Cell, Fact, FactsBlock, NoteBlock, TableBlock} from './expor
 import {ratingColors} from '../../../theme/colors';
 
 /** WebKit does not repeat a table's header on the next page, so a long table is split into pages. */
-const MAX_ROWS_PER_TABLE = 40;
+const MAX_ROWS_PER_TABLE = 38;
 
 function renderCell(cell: Cell): string {
   if (cell === null || typeof cell === 'string') {
@@ -70,8 +70,7 @@ export function renderNote({title, message}: NoteBlock): string {
     : `<p class="notice"><b>${escapeHtml(title)}.</b> ${escapeHtml(message)}</p>`;
 }
 
-/** Returns the HTML of `block` as fragments, between which a page may break. */
-export function renderBlockFragments(block: Block): string[] {
+function renderBlock(block: Block): string[] {
   switch (block.kind) {
     case 'table':
       return renderTables(block);
@@ -86,4 +85,17 @@ export function renderBlockFragments(block: Block): string[] {
           `<p><b>${escapeHtml(title)}.</b> ${escapeHtml(message)}</p></div>`,
       );
   }
+}
+
+/** Returns HTML fragments between which a page may break. Small print joins the fragment above it. */
+export function renderFragments(blocks: readonly Block[]): string[] {
+  const fragments: string[] = [];
+  for (const block of blocks) {
+    if (block.kind === 'note' && block.title === undefined) {
+      fragments.push((fragments.pop() ?? '') + renderNote(block));
+    } else {
+      fragments.push(...renderBlock(block));
+    }
+  }
+  return fragments;
 }

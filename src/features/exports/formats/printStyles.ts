@@ -50,7 +50,7 @@ th, td { padding: 2.5px 6px; border-bottom: 1px solid ${colors.border}; text-ali
 th { background: ${colors.background}; font-size: 10px; font-weight: 600; color: ${colors.textSecondary}; vertical-align: bottom; }
 td:first-child { min-width: 70px; overflow-wrap: anywhere; }
 .figure { text-align: right; }
-td.figure { white-space: nowrap; }
+td + td { white-space: nowrap; }
 .total td { border-top: 1.5px solid ${colors.text}; border-bottom: 0; font-weight: 700; }
 .rating { display: inline-block; width: 1.6em; border-radius: 3px; font-weight: 700; text-align: center; }
 
@@ -64,7 +64,7 @@ td.figure { white-space: nowrap; }
 .item-label { flex: none; width: 150px; color: ${colors.textSecondary}; }
 .item p { min-width: 0; }
 .notice { padding: 6px 10px; border-left: 3px solid ${colors.accent}; background: ${colors.warningTint}; }
-.note { margin-top: -5px; padding: 0 6px; font-size: 10px; line-height: 14px; color: ${colors.textSecondary}; }
-h2 + .note { margin-top: 0; font-size: 11px; }
+.note { margin-top: 6px; padding: 0 6px; font-size: 10px; line-height: 14px; color: ${colors.textSecondary}; }
+.note:first-child { margin-top: 0; }
 `;
 }

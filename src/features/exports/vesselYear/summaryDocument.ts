@@ -24,8 +24,7 @@ import {
   type Section,
 } from '../formats/exportDocument';
 
-const PURPOSE_TEXT =
-  'Calculated from the vessel’s noon reports. This summary supports verification; it is not a statutory form.';
+const PURPOSE_TEXT = 'This summary of the vessel’s noon reports is not a statutory form.';
 
 function listKeyFigures({dcs, ets, cii, findings}: Compliance): Fact[] {
   const taxable = ets.isInScope
@@ -58,13 +57,7 @@ function buildFindingSection(findings: readonly Finding[], getFuelName: FuelName
     const {title, explanation} = describeFinding(finding, getFuelName);
     return {label: formatFullDateTime(finding.reportTime), title, message: explanation};
   });
-  return {
-    title: 'Open findings',
-    blocks:
-      items.length > 0
-        ? [{kind: 'list', items}]
-        : buildNotes({message: 'None. Every report of the year passes the automatic checks.'}),
-  };
+  return {title: 'Open findings', blocks: [{kind: 'list', items}]};
 }
 
 function listResultSections(compliance: Compliance, getFuelName: FuelNameLookup): Section[] {
@@ -76,7 +69,7 @@ function listResultSections(compliance: Compliance, getFuelName: FuelNameLookup)
     buildMonthSection(dcs, cii),
     buildFuelBalanceSection(dcs, getFuelName),
     buildFactorSection(dcs),
-    buildFindingSection(findings, getFuelName),
+    ...(findings.length > 0 ? [buildFindingSection(findings, getFuelName)] : []),
     ...(ets.isInScope ? [buildEtsLegSection(ets)] : []),
   ];
 }

@@ -1,4 +1,4 @@
-// Playwright actions for an open export sheet.
+// Actions on an open export sheet.
 import type {Page} from '@playwright/test';
 import {readFile} from 'node:fs/promises';
 import {parse} from 'papaparse';
@@ -17,12 +17,15 @@ export async function openPdfTab(page: Page): Promise<Page> {
   await page.getByRole('button', {name: 'PDF summary'}).click();
   const tab = await popupEvent;
   await tab.getByRole('heading', {level: 1}).waitFor();
+  await tab.waitForLoadState();
   return tab;
 }
 
+/** Prints a copy of the HTML, because the preview's own tab is busy with its print dialog. */
 export async function savePdf(page: Page, path: string): Promise<void> {
   const tab = await openPdfTab(page);
-  await tab.waitForLoadState();
-  await tab.pdf({path, preferCSSPageSize: true});
-  await tab.close();
+  const copy = await page.context().newPage();
+  await copy.setContent(await tab.content());
+  await copy.pdf({path, preferCSSPageSize: true});
+  await Promise.all([tab.close(), copy.close()]);
 }
