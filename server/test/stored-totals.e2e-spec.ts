@@ -7,7 +7,7 @@ import {DEFAULT_CII_REFERENCE_ROWS} from '../../core/cii/defaultCiiReference.ts'
 import {addHours, getYearStartTime} from '../../core/common/time.ts';
 import {calculateYearResult} from '../../core/compliance/yearResult.ts';
 import {DEFAULT_EMISSION_FACTORS} from '../../core/factors/defaultFactors.ts';
-import {REPORT_STATUSES} from '../../core/noonReport/noonReportSchemas.ts';
+import {noonReportRecordSchema, REPORT_STATUSES} from '../../core/noonReport/noonReportSchemas.ts';
 import {buildConsumption, buildVessel, PORTS} from '../../core/testing/builders.ts';
 import {aggregateVesselYear} from '../../core/totals/aggregateVesselYear.ts';
 
@@ -71,7 +71,10 @@ async function expectResultsOfWholeLog(fleet) {
     fleet.listReports({limit: 500}),
     fleet.listVoyages({limit: 500}),
   ]);
-  const log = {reports: reports.items, voyages: voyages.items};
+  const log = {
+    reports: reports.items.map(report => noonReportRecordSchema.parse(report)),
+    voyages: voyages.items,
+  };
   for (const {year, calculatedAt, dcs, ets, findings} of await Promise.all(
     YEARS.map(fleet.getCompliance),
   )) {

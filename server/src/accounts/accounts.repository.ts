@@ -49,9 +49,7 @@ export class AccountsRepository {
 
   changePassword(userId: string, passwordHash: string, sessionId: string): Promise<void> {
     return this.database.runUnrestricted(database =>
-      database.transaction(transaction =>
-        replacePassword(transaction, userId, passwordHash, sessionId),
-      ),
+      database.transaction(() => replacePassword(database, userId, passwordHash, sessionId)),
     );
   }
 
@@ -63,10 +61,10 @@ export class AccountsRepository {
       gt(resetCodes.expiresAt, NOW),
     );
     return this.database.runUnrestricted(database =>
-      database.transaction(async transaction => {
-        const [code] = await transaction.delete(resetCodes).where(isValidCode).returning();
+      database.transaction(async () => {
+        const [code] = await database.delete(resetCodes).where(isValidCode).returning();
         if (code) {
-          await replacePassword(transaction, userId, passwordHash);
+          await replacePassword(database, userId, passwordHash);
         }
         return code !== undefined;
       }),

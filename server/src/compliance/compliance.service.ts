@@ -55,14 +55,14 @@ export class ComplianceService {
     const vesselYears = await this.database.readTenantSnapshot(actor.companyId, transaction =>
       this.results.listFleetYear(transaction, year),
     );
-    const rows = vesselYears.map(({vessel, lockState, figures}) => ({
+    const rows = vesselYears.map(({vessel, figures}) => ({
       vesselId: vessel.id,
       name: vessel.name,
       imoNumber: vessel.imoNumber,
       shipType: vessel.shipType,
       isArchived: vessel.isArchived,
-      isLocked: lockState.isLocked,
-      hasChangedSinceLock: lockState.hasChangedSinceLock,
+      isLocked: vessel.isLocked,
+      hasChangedSinceLock: vessel.hasChangedSinceLock,
       ...figures,
     }));
     return {

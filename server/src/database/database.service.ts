@@ -14,11 +14,11 @@ const CONNECTION_TIMEOUT_MS = 30_000;
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
 /** One pooled connection, for the duration of a transaction. */
-export type Transaction = NodePgDatabase;
+export type Transaction = NodePgDatabase & {$client: PoolClient};
 export type TransactionCallback<Result> = (transaction: Transaction) => PromiseLike<Result>;
 
 interface Connection {
-  database: NodePgDatabase;
+  database: Transaction;
   error?: Error;
 }
 
@@ -34,6 +34,8 @@ export class DatabaseService implements OnApplicationShutdown {
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
       keepAlive: true,
+      // `parseTimestamp` needs the ISO style, whatever the server's default is.
+      options: '-c DateStyle=ISO',
     });
     this.pool.on('error', error => this.logger.warn(`idle connection lost: ${error.message}`));
   }
@@ -80,9 +82,7 @@ export class DatabaseService implements OnApplicationShutdown {
   }
 
   /** Bypasses row-level security. Only for the queries that run before a company is known. */
-  async runUnrestricted<Result>(
-    callback: (database: NodePgDatabase) => PromiseLike<Result>,
-  ): Promise<Result> {
+  async runUnrestricted<Result>(callback: TransactionCallback<Result>): Promise<Result> {
     const client = await this.pool.connect().catch((error: unknown) => {
       throw createUnavailableError(error);
     });

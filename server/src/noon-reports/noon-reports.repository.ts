@@ -5,9 +5,8 @@ import type {NoonReport} from './noon-reports.schemas.ts';
 import type {NoonReportRecord} from '../../../core/noonReport/noonReportSchemas.ts';
 import type {Author} from '../common/actor.ts';
 import {createNotFoundError} from '../common/api-error.ts';
+import {aliasFields, prepareBulkQuery} from '../database/bulk-query.ts';
 import type {Transaction} from '../database/database.service.ts';
-import {selectJsonObject} from '../database/json-object.sql.ts';
-import {prepareQuery} from '../database/prepared-query.ts';
 import {NOW} from '../database/tables/columns.ts';
 import {FUEL_LIST_NAMES, FUEL_TABLES, noonReports} from '../database/tables/log.tables.ts';
 import {selectUserName} from '../database/user-name.sql.ts';
@@ -15,7 +14,6 @@ import {
   isInReportRange,
   ReportLogRepository,
   reportRecordSelection,
-  type WithoutFuel,
 } from '../vessel-years/report-log.repository.ts';
 
 export type StoredReport = Omit<NoonReport, 'co2Tonnes' | 'findings' | 'photoUrls'>;
@@ -28,7 +26,7 @@ export interface ReportRange {
   limit: number;
 }
 
-const storedReport = selectJsonObject<WithoutFuel<StoredReport>>({
+const storedReportSelection = aliasFields({
   ...reportRecordSelection,
   createdBy: noonReports.createdBy,
   createdByName: selectUserName(noonReports.createdBy),
@@ -37,16 +35,16 @@ const storedReport = selectJsonObject<WithoutFuel<StoredReport>>({
   version: noonReports.version,
 });
 
-const queryReport = prepareQuery(transaction =>
+const queryReport = prepareBulkQuery(transaction =>
   transaction
-    .select({report: storedReport})
+    .select(storedReportSelection)
     .from(noonReports)
     .where(eq(noonReports.id, sql.placeholder('id'))),
 );
 
-const queryReports = prepareQuery(transaction =>
+const queryReports = prepareBulkQuery(transaction =>
   transaction
-    .select({report: storedReport})
+    .select(storedReportSelection)
     .from(noonReports)
     .where(isInReportRange)
     .orderBy(desc(noonReports.reportTime))

@@ -4,7 +4,6 @@ import {and, eq, type Placeholder, type SQL, sql} from 'drizzle-orm';
 import type {LockState} from './vessel-years.schemas.ts';
 import type {YearResult} from '../../../core/compliance/complianceSchemas.ts';
 import type {Transaction} from '../database/database.service.ts';
-import {selectJsonObject} from '../database/json-object.sql.ts';
 import {prepareQuery} from '../database/prepared-query.ts';
 import {periodLocks} from '../database/tables/vessel.tables.ts';
 import {selectUserName} from '../database/user-name.sql.ts';
@@ -16,13 +15,13 @@ import {selectUserName} from '../database/user-name.sql.ts';
 const SNAPSHOT_FORMAT_VERSION = 1;
 
 /** Also describes an unlocked year when `period_locks` is outer-joined. */
-export const lockStateSelection = selectJsonObject<LockState>({
-  isLocked: sql`${periodLocks.year} is not null`,
-  hasChangedSinceLock: sql`${periodLocks.hasChangedSinceLock} is true`,
+export const lockStateSelection = {
+  isLocked: sql<boolean>`${periodLocks.year} is not null`,
+  hasChangedSinceLock: sql<boolean>`${periodLocks.hasChangedSinceLock} is true`,
   lockedBy: periodLocks.lockedBy,
   lockedByName: selectUserName(periodLocks.lockedBy),
   lockedAt: periodLocks.lockedAt,
-});
+};
 
 function matchLock(vesselId: string | Placeholder, year: number | Placeholder): SQL | undefined {
   return and(eq(periodLocks.vesselId, vesselId), eq(periodLocks.year, year));

@@ -2,15 +2,18 @@ import {Injectable} from '@nestjs/common';
 import {and, between, desc, eq, getTableColumns, gt, lt, type SQL, sql} from 'drizzle-orm';
 
 import type {ReportFuel} from '../../../core/noonReport/consumptionCheck.ts';
-import type {Consumer, NoonReportRecord} from '../../../core/noonReport/noonReportSchemas.ts';
+import type {FuelQuantity, NoonReportRecord} from '../../../core/noonReport/noonReportSchemas.ts';
+import {aliasFields, prepareBulkQuery} from '../database/bulk-query.ts';
 import type {Transaction} from '../database/database.service.ts';
-import {selectJsonObject} from '../database/json-object.sql.ts';
-import {prepareQuery} from '../database/prepared-query.ts';
-import {FUEL_TABLES, noonReports} from '../database/tables/log.tables.ts';
+import {type PreparedQuery, prepareQuery} from '../database/prepared-query.ts';
+import {
+  bunkerings,
+  fuelConsumptions,
+  noonReports,
+  remainingOnBoard,
+} from '../database/tables/log.tables.ts';
 
-export type WithoutFuel<Report> = Omit<Report, keyof ReportFuel>;
 type ReportKey = Pick<NoonReportRecord, 'vesselId' | 'reportTime'>;
-type QuantityTuple = [reportTimeMs: number, tonnes: number, fuelType: string];
 
 const {companyId, version, createdBy, createdAt, updatedAt, ...recordColumns} =
   getTableColumns(noonReports);
@@ -33,35 +36,51 @@ export const isInReportRange = and(
   ),
 );
 
-const queryReports = prepareQuery(transaction =>
+const queryReports = prepareBulkQuery(transaction =>
   transaction
-    .select({report: selectJsonObject<WithoutFuel<NoonReportRecord>>(reportRecordSelection)})
+    .select(aliasFields(reportRecordSelection))
     .from(noonReports)
     .where(isInReportRange)
     .orderBy(desc(reportTime)),
 );
 
-function selectFuelTuples<Tuple>(listName: keyof ReportFuel, keyColumns: SQL): SQL<Tuple[]> {
-  const reportTimeMs = sql`round(date_part('epoch', report_time) * 1000)::bigint`;
-  return sql`array_to_json(array(
-    select json_build_array(${reportTimeMs}, tonnes, ${keyColumns}) from ${FUEL_TABLES[listName]}
-    where vessel_id = ${sql.placeholder('vesselId')}
-      and report_time between ${sql.placeholder('startTime')} and ${sql.placeholder('endTime')}
-    order by report_time, ${keyColumns}))`;
+type FuelTable = typeof fuelConsumptions | typeof remainingOnBoard | typeof bunkerings;
+
+function selectTimeMs(table: FuelTable): SQL<number> {
+  return sql`round(date_part('epoch', ${table.reportTime}) * 1000)`;
 }
 
-const queryFuel = prepareQuery(transaction =>
-  transaction
-    .select({
-      fuelConsumptions: selectFuelTuples<[...QuantityTuple, Consumer]>(
-        'fuelConsumptions',
-        sql`fuel_type, consumer`,
-      ),
-      remainingOnBoard: selectFuelTuples<QuantityTuple>('remainingOnBoard', sql`fuel_type`),
-      bunkerings: selectFuelTuples<QuantityTuple>('bunkerings', sql`fuel_type`),
-    })
-    .from(sql`(select) single_row`),
-);
+function matchFuelRange(table: FuelTable): SQL | undefined {
+  return and(
+    eq(table.vesselId, sql.placeholder('vesselId')),
+    between(table.reportTime, sql.placeholder('startTime'), sql.placeholder('endTime')),
+  );
+}
+
+const queryConsumptions = prepareBulkQuery(transaction => {
+  const {fuelType, consumer, tonnes} = fuelConsumptions;
+  return transaction
+    .select(aliasFields({timeMs: selectTimeMs(fuelConsumptions), fuelType, consumer, tonnes}))
+    .from(fuelConsumptions)
+    .where(matchFuelRange(fuelConsumptions))
+    .orderBy(fuelConsumptions.reportTime, fuelType, consumer);
+});
+
+function prepareQuantityQuery(
+  table: FuelTable,
+): PreparedQuery<(FuelQuantity & {timeMs: number})[]> {
+  const {fuelType, tonnes} = table;
+  return prepareBulkQuery(transaction =>
+    transaction
+      .select(aliasFields({timeMs: selectTimeMs(table), fuelType, tonnes}))
+      .from(table)
+      .where(matchFuelRange(table))
+      .orderBy(table.reportTime, fuelType),
+  );
+}
+
+const queryRemainingOnBoard = prepareQuantityQuery(remainingOnBoard);
+const queryBunkerings = prepareQuantityQuery(bunkerings);
 
 const queryPreviousReportTime = prepareQuery(transaction =>
   transaction
@@ -98,14 +117,14 @@ export class ReportLogRepository {
   /** Adds their fuel lists to `rows`, which are consecutive reports of a vessel, newest first. */
   async attachFuel<Row extends ReportKey>(
     transaction: Transaction,
-    rows: {report: Row}[],
+    rows: Row[],
   ): Promise<(Row & ReportFuel)[]> {
-    const [newest, oldest] = [rows[0]?.report, rows.at(-1)?.report];
+    const [newest, oldest] = [rows[0], rows.at(-1)];
     if (!newest || !oldest) {
       return [];
     }
-    const reports = rows.map(({report}) =>
-      Object.assign<Row, ReportFuel>(report, {
+    const reports = rows.map(row =>
+      Object.assign<Row, ReportFuel>(row, {
         fuelConsumptions: [],
         remainingOnBoard: [],
         bunkerings: [],
@@ -117,15 +136,17 @@ export class ReportLogRepository {
       startTime: oldest.reportTime,
       endTime: newest.reportTime,
     };
-    for (const tuples of await queryFuel(transaction, range)) {
-      for (const [timeMs, tonnes, fuelType, consumer] of tuples.fuelConsumptions) {
-        reportsByTimeMs.get(timeMs)?.fuelConsumptions.push({fuelType, consumer, tonnes});
-      }
-      for (const listName of ['remainingOnBoard', 'bunkerings'] as const) {
-        for (const [timeMs, tonnes, fuelType] of tuples[listName]) {
-          reportsByTimeMs.get(timeMs)?.[listName].push({fuelType, tonnes});
-        }
-      }
+    for (const {timeMs, fuelType, consumer, tonnes} of await queryConsumptions(
+      transaction,
+      range,
+    )) {
+      reportsByTimeMs.get(timeMs)?.fuelConsumptions.push({fuelType, consumer, tonnes});
+    }
+    for (const {timeMs, fuelType, tonnes} of await queryRemainingOnBoard(transaction, range)) {
+      reportsByTimeMs.get(timeMs)?.remainingOnBoard.push({fuelType, tonnes});
+    }
+    for (const {timeMs, fuelType, tonnes} of await queryBunkerings(transaction, range)) {
+      reportsByTimeMs.get(timeMs)?.bunkerings.push({fuelType, tonnes});
     }
     return reports;
   }

@@ -1,27 +1,38 @@
 import {Injectable} from '@nestjs/common';
-import {and, between, eq, type SQL, sql} from 'drizzle-orm';
-import type {PgColumn} from 'drizzle-orm/pg-core';
+import {and, between, eq, getTableColumns, gt, sql} from 'drizzle-orm';
 
-import type {Port, VoyageRecord} from '../../../core/voyage/voyageSchemas.ts';
+import type {VoyageRecord} from '../../../core/voyage/voyageSchemas.ts';
+import type {VoyageRoute} from '../common/voyage-route.schemas.ts';
+import {aliasFields, type BulkRow, prepareBulkQuery} from '../database/bulk-query.ts';
 import type {Transaction} from '../database/database.service.ts';
-import {prepareQuery} from '../database/prepared-query.ts';
 import {voyages} from '../database/tables/log.tables.ts';
 
-function selectPort(name: PgColumn, countryCode: PgColumn, isEuPort: PgColumn): SQL {
-  return sql`case when ${name} is not null then
-    json_build_object('name', ${name}, 'countryCode', ${countryCode}, 'isEuPort', ${isEuPort}) end`;
+const {companyId, version, createdBy, ...recordColumns} = getTableColumns(voyages);
+const {id, vesselId, isArrivalPortOfCall, etsExemption, ...routeColumns} = recordColumns;
+
+export const voyageRouteSelection = routeColumns;
+
+type VoyageRow = BulkRow<typeof recordColumns>;
+
+export function readVoyageRoute(voyageId: string, row: BulkRow<typeof routeColumns>): VoyageRoute {
+  const {arrivalPortName: name, arrivalCountryCode: countryCode, isArrivalEuPort: isEuPort} = row;
+  return {
+    id: voyageId,
+    departurePort: {
+      name: row.departurePortName,
+      countryCode: row.departureCountryCode,
+      isEuPort: row.isDepartureEuPort,
+    },
+    departureTime: row.departureTime,
+    arrivalPort: name && countryCode && isEuPort !== null ? {name, countryCode, isEuPort} : null,
+    arrivalTime: row.arrivalTime,
+  };
 }
 
-export const voyageRecordSelection = {
-  id: voyages.id,
-  vesselId: voyages.vesselId,
-  departurePort: sql<Port>`${selectPort(voyages.departurePortName, voyages.departureCountryCode, voyages.isDepartureEuPort)}`,
-  departureTime: voyages.departureTime,
-  arrivalPort: sql<Port | null>`${selectPort(voyages.arrivalPortName, voyages.arrivalCountryCode, voyages.isArrivalEuPort)}`,
-  arrivalTime: voyages.arrivalTime,
-  isArrivalPortOfCall: voyages.isArrivalPortOfCall,
-  etsExemption: voyages.etsExemption,
-};
+export function readVoyageRecord(row: VoyageRow): VoyageRecord {
+  const {vesselId, isArrivalPortOfCall, etsExemption} = row;
+  return {vesselId, isArrivalPortOfCall, etsExemption, ...readVoyageRoute(row.id, row)};
+}
 
 const {departureTime} = voyages;
 const isOfVessel = eq(voyages.vesselId, sql.placeholder('vesselId'));
@@ -35,9 +46,9 @@ const contextStartTime = sql`(${portOfCallDepartures}
 const contextEndTime = sql`(${portOfCallDepartures}
   and ${departureTime} > ${sql.placeholder('endTime')} order by 1 offset 2 limit 1)`;
 
-const queryVoyagesWithContext = prepareQuery(transaction =>
+const queryVoyagesWithContext = prepareBulkQuery(transaction =>
   transaction
-    .select(voyageRecordSelection)
+    .select(aliasFields(recordColumns))
     .from(voyages)
     .where(
       and(
@@ -56,13 +67,14 @@ const queryVoyagesWithContext = prepareQuery(transaction =>
 @Injectable()
 export class VoyageLogRepository {
   /** Returns the voyages between the two times and those that decide their scope, oldest first. */
-  listVoyagesWithContext(
+  async listVoyagesWithContext(
     transaction: Transaction,
     vesselId: string,
     startTime: string,
     endTime: string,
   ): Promise<VoyageRecord[]> {
-    return queryVoyagesWithContext(transaction, {vesselId, startTime, endTime});
+    const rows = await queryVoyagesWithContext(transaction, {vesselId, startTime, endTime});
+    return rows.map(readVoyageRecord);
   }
 
   async findNextDepartureTime(
@@ -73,7 +85,7 @@ export class VoyageLogRepository {
     const [voyage] = await transaction
       .select({departureTime})
       .from(voyages)
-      .where(and(eq(voyages.vesselId, vesselId), sql`${departureTime} > ${time}`))
+      .where(and(eq(voyages.vesselId, vesselId), gt(departureTime, time)))
       .orderBy(departureTime)
       .limit(1);
     return voyage?.departureTime;

@@ -6,8 +6,8 @@ import type {VesselRow} from './vessel-years.repository.ts';
 import type {LockState} from './vessel-years.schemas.ts';
 import type {YearFigures} from '../../../core/compliance/complianceSchemas.ts';
 import type {YearSummary} from '../../../core/totals/aggregateVesselYear.ts';
+import {aliasFields, prepareBulkQuery} from '../database/bulk-query.ts';
 import type {Transaction} from '../database/database.service.ts';
-import {selectJsonObject} from '../database/json-object.sql.ts';
 import {type PreparedQuery, prepareQuery} from '../database/prepared-query.ts';
 import {periodLocks, vessels, vesselYears} from '../database/tables/vessel.tables.ts';
 
@@ -20,10 +20,7 @@ export interface FigureSource {
 const {id, name, imoNumber, shipType, deadweightTonnes, grossTonnage, isArchived} = vessels;
 const vesselSelection = {id, name, imoNumber, shipType, deadweightTonnes, grossTonnage, isArchived};
 
-export interface FleetYearRow extends FigureSource {
-  vessel: Pick<VesselRow, keyof typeof vesselSelection>;
-  lockState: LockState;
-}
+export type FleetYearRow = Pick<VesselRow, keyof typeof vesselSelection> & LockState & FigureSource;
 
 export const figureSourceSelection = {
   summary: vesselYears.summary,
@@ -38,13 +35,9 @@ export function matchVesselYear(table: typeof vesselYears | typeof periodLocks):
 }
 
 function prepareFleetYearQuery(filter?: SQL): PreparedQuery<FleetYearRow[]> {
-  return prepareQuery(transaction =>
+  return prepareBulkQuery(transaction =>
     transaction
-      .select({
-        vessel: selectJsonObject<FleetYearRow['vessel']>(vesselSelection),
-        lockState: lockStateSelection,
-        ...figureSourceSelection,
-      })
+      .select(aliasFields({...vesselSelection, ...lockStateSelection, ...figureSourceSelection}))
       .from(vessels)
       .leftJoin(vesselYears, matchVesselYear(vesselYears))
       .leftJoin(periodLocks, matchVesselYear(periodLocks))

@@ -17,7 +17,9 @@ import type {Transaction} from '../database/database.service.ts';
 import {CiiReferenceRepository} from '../reference-tables/cii-reference.repository.ts';
 import {FactorsRepository} from '../reference-tables/factors.repository.ts';
 
-export interface VesselYear extends Pick<FleetYearRow, 'vessel' | 'lockState'> {
+export interface VesselYear {
+  /** With the state of the year's lock. */
+  vessel: FleetYearRow;
   figures: YearFigures;
 }
 
@@ -96,9 +98,8 @@ export class YearResultsService {
     const tables = await this.getReferenceTables(transaction);
     const rows = await this.figures.listFleetYear(transaction, year, vesselId);
     return rows.map(row => ({
-      vessel: row.vessel,
-      lockState: row.lockState,
-      figures: resolveYearFigures(row.vessel, year, row, tables),
+      vessel: row,
+      figures: resolveYearFigures(row, year, row, tables),
     }));
   }
 }

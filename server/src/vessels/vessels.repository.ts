@@ -1,50 +1,52 @@
 import {Injectable} from '@nestjs/common';
 import {eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
 
-import type {Vessel} from './vessels.schemas.ts';
+import {aliasFields, type BulkRow, prepareBulkQuery} from '../database/bulk-query.ts';
 import type {Transaction} from '../database/database.service.ts';
-import {selectJsonObject} from '../database/json-object.sql.ts';
-import {type PreparedQuery, prepareQuery} from '../database/prepared-query.ts';
+import type {PreparedQuery} from '../database/prepared-query.ts';
 import {noonReports, voyages} from '../database/tables/log.tables.ts';
 import {periodLocks, vessels, vesselYears} from '../database/tables/vessel.tables.ts';
 import type {VesselRow} from '../vessel-years/vessel-years.repository.ts';
-import {voyageRecordSelection} from '../vessel-years/voyage-log.repository.ts';
+import {voyageRouteSelection} from '../vessel-years/voyage-log.repository.ts';
 import {
-  type FigureSource,
   figureSourceSelection,
   matchVesselYear,
   VESSEL_ORDER,
 } from '../vessel-years/year-figures.repository.ts';
 
-/** The vessel's `ciiRating` is left for the caller to resolve from the figure source. */
-type VesselOverview = FigureSource & {vessel: Omit<Vessel, 'ciiRating'>};
-
 const {companyId, ...vesselColumns} = getTableColumns(vessels);
-const {id, departurePort, departureTime, arrivalPort, arrivalTime} = voyageRecordSelection;
 
-const vesselSelection = {
+const overviewSelection = {
   ...vesselColumns,
-  currentVoyage: sql`(
-    select ${selectJsonObject({id, departurePort, departureTime, arrivalPort, arrivalTime})}
-    from ${voyages} where vessel_id = ${vessels.id} order by departure_time desc limit 1)`,
+  ...figureSourceSelection,
+  ...voyageRouteSelection,
+  voyageId: sql<string | null>`${voyages.id}`,
   latestReportTime: noonReports.reportTime,
   latestReportStatus: noonReports.status,
-  firstDataYear: sql`(select min(year) from ${vesselYears} where vessel_id = ${vessels.id})`,
-  lockedYears: sql`array(select year from ${periodLocks} where vessel_id = ${vessels.id} order by year)`,
+  firstDataYear: sql<
+    number | null
+  >`(select min(year) from ${vesselYears} where vessel_id = ${vessels.id})`,
+  lockedYears: sql<number[]>`
+    array(select year from ${periodLocks} where vessel_id = ${vessels.id} order by year)`,
 };
 
+/** A vessel with its latest voyage and report, and what is stored of one year's figures. */
+export type VesselOverview = BulkRow<typeof overviewSelection>;
+
+// Each subquery takes its table's name, so that the table's columns refer to it.
+const latestVoyage = sql`(
+  select * from ${voyages} where vessel_id = ${vessels.id}
+  order by departure_time desc limit 1) ${voyages}`;
 const latestReport = sql`(
   select report_time, status from ${noonReports} where vessel_id = ${vessels.id}
   order by report_time desc limit 1) ${noonReports}`;
 
 function prepareOverviewQuery(filter?: SQL): PreparedQuery<VesselOverview[]> {
-  return prepareQuery(transaction =>
+  return prepareBulkQuery(transaction =>
     transaction
-      .select({
-        vessel: selectJsonObject<VesselOverview['vessel']>(vesselSelection),
-        ...figureSourceSelection,
-      })
+      .select(aliasFields(overviewSelection))
       .from(vessels)
+      .leftJoinLateral(latestVoyage, sql`true`)
       .leftJoinLateral(latestReport, sql`true`)
       .leftJoin(vesselYears, matchVesselYear(vesselYears))
       .leftJoin(periodLocks, matchVesselYear(periodLocks))

@@ -1,6 +1,7 @@
 import {Injectable} from '@nestjs/common';
 import {randomUUID} from 'node:crypto';
 
+import {presentVessel} from './vessel-presenter.ts';
 import {VesselsRepository} from './vessels.repository.ts';
 import type {Vessel, VesselPatch} from './vessels.schemas.ts';
 import {getCurrentTime, getUtcYear} from '../../../core/common/time.ts';
@@ -21,7 +22,7 @@ import {MembersService} from '../members/members.service.ts';
 import {FactorsRepository} from '../reference-tables/factors.repository.ts';
 import {assertKnownFuelType} from '../reference-tables/known-fuel-type.ts';
 import {VesselYearsRepository} from '../vessel-years/vessel-years.repository.ts';
-import {resolveYearFigures, YearResultsService} from '../vessel-years/year-results.service.ts';
+import {YearResultsService} from '../vessel-years/year-results.service.ts';
 
 function flattenVessel(vessel: Vessel): AuditFields {
   const {fuelTypes, photoId, isArchived} = vessel;
@@ -125,9 +126,6 @@ export class VesselsService {
     const year = getUtcYear(getCurrentTime());
     const tables = await this.results.getReferenceTables(transaction);
     const overviews = await this.repository.listOverviews(transaction, year, id);
-    return overviews.map(overview => {
-      const {ciiRating} = resolveYearFigures(overview.vessel, year, overview, tables);
-      return Object.assign(overview.vessel, {ciiRating});
-    });
+    return overviews.map(overview => presentVessel(overview, year, tables));
   }
 }

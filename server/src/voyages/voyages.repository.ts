@@ -7,7 +7,7 @@ import type {Author} from '../common/actor.ts';
 import type {Transaction} from '../database/database.service.ts';
 import {prepareQuery} from '../database/prepared-query.ts';
 import {noonReports, voyages} from '../database/tables/log.tables.ts';
-import {voyageRecordSelection} from '../vessel-years/voyage-log.repository.ts';
+import {readVoyageRecord} from '../vessel-years/voyage-log.repository.ts';
 
 export interface StoredVoyage extends VoyageRecord {
   version: number;
@@ -16,15 +16,13 @@ export interface StoredVoyage extends VoyageRecord {
 
 type VoyageColumns = Omit<typeof voyages.$inferInsert, 'companyId' | 'createdBy'>;
 
-const storedVoyageSelection = {
-  ...voyageRecordSelection,
-  version: voyages.version,
-  createdBy: voyages.createdBy,
-};
+function readStoredVoyage(row: typeof voyages.$inferSelect): StoredVoyage {
+  return {version: row.version, createdBy: row.createdBy, ...readVoyageRecord(row)};
+}
 
 const queryVoyage = prepareQuery(transaction =>
   transaction
-    .select(storedVoyageSelection)
+    .select()
     .from(voyages)
     .where(eq(voyages.id, sql.placeholder('id'))),
 );
@@ -48,22 +46,23 @@ export function buildVoyageColumns({
 @Injectable()
 export class VoyagesRepository {
   async findVoyage(transaction: Transaction, id: string): Promise<StoredVoyage | undefined> {
-    const [voyage] = await queryVoyage(transaction, {id});
-    return voyage;
+    const [row] = await queryVoyage(transaction, {id});
+    return row && readStoredVoyage(row);
   }
 
-  listVoyages(
+  async listVoyages(
     transaction: Transaction,
     {vessel, cursor, limit}: VoyageQuery,
   ): Promise<StoredVoyage[]> {
-    return transaction
-      .select(storedVoyageSelection)
+    const rows = await transaction
+      .select()
       .from(voyages)
       .where(
         and(eq(voyages.vesselId, vessel), cursor ? lt(voyages.departureTime, cursor) : undefined),
       )
       .orderBy(desc(voyages.departureTime))
       .limit(limit);
+    return rows.map(readStoredVoyage);
   }
 
   async insertVoyage(

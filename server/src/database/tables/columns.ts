@@ -11,10 +11,14 @@ import {
 export const TENANT_ROLE = 'noonmark_tenant';
 export const COMPANY_SETTING = 'noonmark.company_id';
 
+export function parseTimestamp(text: string): string {
+  return new Date(text).toISOString();
+}
+
 /** A time that the application reads and writes as an ISO 8601 string in UTC. */
 export const isoTimestamp = customType<{data: string; driverData: string}>({
   dataType: () => 'timestamp(3) with time zone',
-  fromDriver: text => new Date(text).toISOString(),
+  fromDriver: parseTimestamp,
 });
 
 export const quantity = customType<{data: number; driverData: string}>({
