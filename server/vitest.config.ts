@@ -1,7 +1,8 @@
 import {defineConfig} from 'vitest/config';
 
 export default defineConfig({
-  // core/ must load this package's copies, and not those of the app.
+  // core/ must use this package's compiler options and dependencies, and not those of the app.
+  tsconfig: 'tsconfig.json',
   resolve: {dedupe: ['zod', 'dayjs']},
   test: {
     include: ['test/**/*.e2e-spec.ts'],

@@ -175,6 +175,13 @@ describe('updating a report', () => {
     expect(report).toMatchObject({voyageId: fleet.voyage.id, co2Tonnes: 62.28});
   });
 
+  it('refuses a voyage that departed after it', async () => {
+    const {id: voyageId} = await addNextVoyage();
+    const report = await fleet.addReport({reportTime: '2026-01-05T12:00:00Z'});
+
+    await expectFieldError(patchReport(report, {voyageId}), 'reportTime', 'before_departure');
+  });
+
   it('replaces one photo with another', async () => {
     const report = await fleet.addReport({photoIds: [randomUUID()]});
     const photoId = randomUUID();

@@ -10,6 +10,9 @@ import {companies} from './tables/company.tables.ts';
 
 const POOL_SIZE = 10;
 const CONNECTION_TIMEOUT_MS = 30_000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
+/** A connection keeps its prepared statements, so it is worth keeping between sparse requests. */
+const IDLE_CONNECTION_TIMEOUT_MS = 600_000;
 /** Releases the row locks of an instance that disappeared without closing its connections. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 60_000;
 
@@ -33,7 +36,9 @@ export class DatabaseService implements OnApplicationShutdown {
       max: POOL_SIZE,
       connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
+      idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
       keepAlive: true,
+      keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
       // `parseTimestamp` needs the ISO style, whatever the server's default is.
       options: '-c DateStyle=ISO',
     });

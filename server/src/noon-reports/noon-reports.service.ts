@@ -114,6 +114,8 @@ export class NoonReportsService {
         const report = await this.resolveReferences(transaction, input);
         await this.repository.updateReport(transaction, actor.companyId, stored, report);
         await this.completeWrite(transaction, actor, vessel, describeUpdate(stored, report));
+      } else if (changes.voyageId && version === stored.version) {
+        await this.assertAfterSentVoyage(transaction, input);
       }
       return this.queries.readReport(transaction, input);
     });
