@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 
 import {useFormCompletion} from './useFormCompletion';
+import {useRevalidation} from './useRevalidation';
 import {MIN_PASSWORD_LENGTH, passwordChangeSchema} from '../../../core/account/accountSchemas';
 import {isApiError} from '../../api/failure';
 import {type PasswordChange, useChangePasswordMutation} from '../../api/generated';
@@ -37,6 +38,7 @@ export function PasswordFormScreen(): ReactElement {
     resolver,
   });
   const completeForm = useFormCompletion(form.formState.isDirty);
+  useRevalidation(form);
 
   async function savePassword(passwordChange: PasswordChange): Promise<void> {
     const {error} = await changePassword({passwordChange});

@@ -24,7 +24,7 @@ const resolver = createFormResolver<MemberAccess, MemberAccess>({
   schema: memberAccessSchema,
   validateContext: ({role, vesselIds}) =>
     role === 'officer' && vesselIds.length === 0
-      ? {vesselIds: 'Choose the vessels that this officer reports for'}
+      ? {vesselIds: 'An officer needs at least one vessel'}
       : {},
 });
 

@@ -19,6 +19,7 @@ import {Notice} from '../../components/Notice';
 import {FormScreen} from '../../components/form/FormScreen';
 import {type Confirmation, useDevice} from '../../device/DeviceServices';
 import {createFormResolver} from '../../utils/formResolver';
+import type {ScreenProps} from '../../utils/routes';
 import {PersonSummary} from '../account/PersonSummary';
 import {useFormCompletion} from '../account/useFormCompletion';
 import {useCurrentUser} from '../session/sessionContext';

@@ -56,7 +56,7 @@ export function OneTimeCode({code, expiresAt, shareMessage}: OneTimeCodeProps): 
 
 const useStyles = createThemedStyles(colors => ({
   panel: {
-    paddingHorizontal: 4,
+    paddingHorizontal: 8,
     paddingVertical: 20,
     borderRadius: radii.button,
     backgroundColor: colors.inset,

@@ -1,6 +1,6 @@
 import type {Invite, ResetCode} from '../../api/generated';
 import {ROLE_LABELS} from '../../utils/labels';
-import {formatFullDateTime} from '../../utils/timeFormat';
+import {formatDateTime} from '../../utils/timeFormat';
 
 /** "ABCD 2345". The server ignores the space. */
 export function formatOneTimeCode(code: string): string {
@@ -9,7 +9,7 @@ export function formatOneTimeCode(code: string): string {
 }
 
 export function describeValidity(expiresAt: string): string {
-  return `Works once, until ${formatFullDateTime(expiresAt)}`;
+  return `Works once, until ${formatDateTime(expiresAt)}`;
 }
 
 export function buildInviteMessage({code, role, expiresAt}: Invite, companyName: string): string {

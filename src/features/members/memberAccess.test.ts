@@ -10,7 +10,7 @@ describe('formatAssignedVessels', () => {
   it.each([
     [[], 'No vessel assigned'],
     [['b', 'a'], 'Aurora Bay, Baltic Tern'],
-    [['a', 'b', 'c'], 'Aurora Bay, Baltic Tern and 1 more'],
+    [['a', 'b', 'c'], 'Aurora Bay and 2 more'],
     [['a', 'deleted'], 'Aurora Bay'],
   ])('formats vesselIds %j as "%s"', (vesselIds, expected) => {
     expect(formatAssignedVessels(vesselIds, vesselNamesById)).toBe(expected);

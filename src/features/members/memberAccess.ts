@@ -15,7 +15,7 @@ export const ROLE_DESCRIPTIONS: Record<Role, string> = {
 
 const MAX_NAMED_VESSEL_COUNT = 2;
 
-/** "Aurora Bay, Baltic Tern and 3 more" */
+/** "Aurora Bay, Baltic Tern", or "Aurora Bay and 3 more". */
 export function formatAssignedVessels(
   vesselIds: readonly string[],
   vesselNamesById: ReadonlyMap<string, string>,
@@ -24,9 +24,9 @@ export function formatAssignedVessels(
   if (names.length === 0) {
     return 'No vessel assigned';
   }
-  const namedText = names.slice(0, MAX_NAMED_VESSEL_COUNT).join(', ');
-  const remainingCount = names.length - MAX_NAMED_VESSEL_COUNT;
-  return remainingCount > 0 ? `${namedText} and ${remainingCount} more` : namedText;
+  return names.length > MAX_NAMED_VESSEL_COUNT
+    ? `${names[0]} and ${names.length - 1} more`
+    : names.join(', ');
 }
 
 /** Omits the unchanged fields, so that a save keeps another admin's change to them. */

@@ -50,7 +50,7 @@ function FactorRow({factor}: {factor: EmissionFactor}): ReactElement {
       onPress={() => navigation.navigate('EmissionFactorForm', {fuelType})}>
       {lockedYears.length > 0 && (
         <Row style={styles.lock}>
-          <Chip icon={Lock} label={`Locked with ${lockedYears.join(', ')}`} />
+          <Chip icon={Lock} label={`Used in locked ${lockedYears.join(', ')}`} />
         </Row>
       )}
     </ListRow>
