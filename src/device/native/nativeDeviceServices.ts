@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import {randomUUID} from 'expo-crypto';
 import {notificationAsync, NotificationFeedbackType} from 'expo-haptics';
 import {getLocales} from 'expo-localization';
-import {deleteItemAsync, getItemAsync, setItemAsync} from 'expo-secure-store';
 import {Linking} from 'react-native';
 
 import {requestAuthorization} from './authorization';
@@ -10,12 +9,13 @@ import {requestConfirmation} from './confirmation';
 import {subscribeToConnectivity} from './connectivity';
 import {dateTimePicker} from './dateTimePicker';
 import {photos} from './photos';
+import {secureStorage} from './secureStorage';
 import {sharing} from './sharing';
 import type {DeviceServices} from '../DeviceServices';
 
 export const nativeDeviceServices: DeviceServices = {
   storage: AsyncStorage,
-  secureStorage: {getItem: getItemAsync, setItem: setItemAsync, removeItem: deleteItemAsync},
+  secureStorage,
   photos,
   sharing,
   dateTimePicker,

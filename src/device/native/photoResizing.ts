@@ -8,16 +8,14 @@ const INITIAL_JPEG_QUALITY = 0.7;
 const LOWER_JPEG_QUALITIES = [0.5, 0.35];
 
 /** Returns a JPEG of about 300 kB in the cache directory. */
-export async function resizePhoto(photo: {
-  uri: string;
-  width: number;
-  height: number;
-}): Promise<File> {
-  const context = ImageManipulator.manipulate(photo.uri);
-  if (Math.max(photo.width, photo.height) > MAX_EDGE_PIXELS) {
-    context.resize(
-      photo.width >= photo.height ? {width: MAX_EDGE_PIXELS} : {height: MAX_EDGE_PIXELS},
-    );
+export async function resizePhoto(uri: string): Promise<File> {
+  const context = ImageManipulator.manipulate(uri);
+  // The picker's own width and height can be 0, so they are read from the decoded image.
+  const originalImage = await context.renderAsync();
+  const {width, height} = originalImage;
+  originalImage.release();
+  if (Math.max(width, height) > MAX_EDGE_PIXELS) {
+    context.resize(width >= height ? {width: MAX_EDGE_PIXELS} : {height: MAX_EDGE_PIXELS});
   }
   const image = await context.renderAsync();
   const saveJpeg = async (compress: number): Promise<File> =>

@@ -4,15 +4,18 @@ import {Image} from 'expo-image';
 import {
   getPendingResultAsync,
   type ImagePickerAsset,
+  type ImagePickerOptions,
+  type ImagePickerResult,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
 } from 'expo-image-picker';
 
 import {resizePhoto} from './photoResizing';
-import type {PhotoService} from '../DeviceServices';
+import type {PhotoPickResult, PhotoService} from '../DeviceServices';
 
 const PHOTO_DIRECTORY_NAME = 'photos';
+const PICKER_OPTIONS: ImagePickerOptions = {mediaTypes: ['images']};
 
 function getPhotoFile(photoId: string): File {
   return new File(Paths.document, PHOTO_DIRECTORY_NAME, `${photoId}.jpg`);
@@ -20,21 +23,36 @@ function getPhotoFile(photoId: string): File {
 
 async function storePhoto(asset: ImagePickerAsset): Promise<string> {
   const photoId = randomUUID();
-  const resizedFile = await resizePhoto(asset);
+  const resizedFile = await resizePhoto(asset.uri);
   new Directory(Paths.document, PHOTO_DIRECTORY_NAME).create({idempotent: true});
   await resizedFile.move(getPhotoFile(photoId));
   return photoId;
 }
 
+async function storePickerResult({assets}: ImagePickerResult): Promise<PhotoPickResult> {
+  const asset = assets?.[0];
+  return asset ? {status: 'picked', photoId: await storePhoto(asset)} : {status: 'canceled'};
+}
+
+async function takePhoto(): Promise<PhotoPickResult> {
+  if (!(await requestCameraPermissionsAsync()).granted) {
+    return {status: 'denied'};
+  }
+  return launchCameraAsync(PICKER_OPTIONS).then(storePickerResult, (error: {code?: string}) => {
+    // Before Android 10, launching the camera also asks for the storage permission.
+    if (error.code === 'ERR_USER_REJECTED_PERMISSIONS') {
+      return {status: 'denied'};
+    }
+    throw error;
+  });
+}
+
 export const photos: PhotoService = {
   async pickPhoto(source) {
     // The gallery is the system's photo picker, which grants access to the chosen photo by itself.
-    if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) {
-      return {status: 'denied'};
-    }
-    const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
-    const asset = (await launchPicker({mediaTypes: ['images']})).assets?.[0];
-    return asset ? {status: 'picked', photoId: await storePhoto(asset)} : {status: 'canceled'};
+    return source === 'camera'
+      ? takePhoto()
+      : storePickerResult(await launchImageLibraryAsync(PICKER_OPTIONS));
   },
 
   async recoverPendingPhoto() {
