@@ -57,8 +57,9 @@ test('history of a report, and both views offline', async ({page}) => {
   await expect(findText(page, 'Edited by Ada Lindqvist')).toBeVisible();
   await captureScreen(page, 'report-history', {isFullLength: true});
   await goOffline(page);
-  await pressButton(page, 'Retry');
-  await expect(findText(page, 'The history did not load.')).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, /At sea · 12:00 UTC/);
+  await expect(findText(page, 'This history may be incomplete.')).toBeVisible();
   await captureScreen(page, 'report-history-offline', {isFullLength: true});
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');

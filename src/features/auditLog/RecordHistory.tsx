@@ -45,7 +45,7 @@ export function RecordHistory({entityId}: {entityId: string}): ReactElement {
       )}
       {error && (
         <Notice
-          title="The history did not load."
+          title={entries ? 'This history may be incomplete.' : 'The history did not load.'}
           message={describeFailure(error).message}
           actions={[{label: 'Retry', accessibilityLabel: 'Retry history', onPress: refreshData}]}
         />
