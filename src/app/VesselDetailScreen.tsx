@@ -1,4 +1,5 @@
 import {createMaterialTopTabNavigator} from '@react-navigation/material-top-tabs';
+import FilePen from 'lucide-react-native/icons/file-pen';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Plus from 'lucide-react-native/icons/plus';
 import {type ReactElement, useState} from 'react';
@@ -13,6 +14,7 @@ import {BottomBar, Screen} from '../components/Screen';
 import {ScreenHeader} from '../components/ScreenHeader';
 import {ComplianceTab} from '../features/compliance/ComplianceTab';
 import {NoonReportsTab} from '../features/noonReports/NoonReportsTab';
+import {useHasReportDraft} from '../features/noonReports/useHasReportDraft';
 import {useCurrentUser} from '../features/session/sessionContext';
 import {PlaceholderScreen} from '../features/syncStatus/QueryPlaceholder';
 import {useCanAddRecords} from '../features/vessels/useCanAddRecords';
@@ -30,6 +32,7 @@ export function VesselDetailScreen({route, navigation}: ScreenProps<'VesselDetai
   const {data: vessel, error} = useVessel(vesselId);
   const {data: voyages = []} = useVoyages(vesselId);
   const canAdd = useCanAddRecords(vessel);
+  const hasDraft = useHasReportDraft(vesselId);
   const [activeTab, setActiveTab] = useState(initialTab);
   if (!vessel) {
     return <PlaceholderScreen title="Vessel" error={error} />;
@@ -40,8 +43,8 @@ export function VesselDetailScreen({route, navigation}: ScreenProps<'VesselDetai
   const currentVoyage = voyages[0]?.record;
   const identity = `${vessel.isArchived ? 'Archived · ' : ''}${formatVesselIdentity(vessel)}`;
   const addReport = {
-    icon: Plus,
-    accessibilityLabel: 'Add noon report',
+    icon: hasDraft ? FilePen : Plus,
+    accessibilityLabel: hasDraft ? 'Finish your draft report' : 'Add noon report',
     onPress: () => navigation.navigate('NoonReportForm', {vesselId}),
   };
 
@@ -80,7 +83,7 @@ export function VesselDetailScreen({route, navigation}: ScreenProps<'VesselDetai
       </Tabs.Navigator>
       {canAdd && !isCompact && (
         <BottomBar>
-          <Button label="Add noon report" {...addReport} />
+          <Button label={addReport.accessibilityLabel} {...addReport} />
         </BottomBar>
       )}
     </Screen>

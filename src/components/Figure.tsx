@@ -1,8 +1,9 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText, Caption} from './AppText';
 import {Row} from './Layout';
+import {NARROW_SCREEN_WIDTH} from '../theme/metrics';
 import {COMPACT_MAX_FONT_SCALE} from '../theme/typography';
 
 interface FigureProps {
@@ -15,6 +16,7 @@ interface FigureProps {
 }
 
 export function Figure({label, value, unit, isHeadline, isOnHeader}: FigureProps): ReactElement {
+  const variant = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 'heading' : 'figure';
   const secondaryColor = isOnHeader ? 'onHeaderSecondary' : 'textSecondary';
   return (
     <View
@@ -24,7 +26,7 @@ export function Figure({label, value, unit, isHeadline, isOnHeader}: FigureProps
       {label !== undefined && <Caption color={secondaryColor}>{label}</Caption>}
       <Row canWrap align="baseline" gap={isHeadline ? 8 : 4} rowGap={0}>
         <AppText
-          variant={isHeadline ? 'display' : 'figure'}
+          variant={isHeadline ? 'display' : variant}
           color={isOnHeader ? 'onHeader' : 'text'}
           maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {value}
@@ -42,7 +44,7 @@ export function Figure({label, value, unit, isHeadline, isOnHeader}: FigureProps
 /** Lays figures out side by side, and wraps them on a narrow screen. */
 export function FigureRow({children}: {children: ReactNode}): ReactElement {
   return (
-    <Row canWrap align="flex-start" gap={12} rowGap={8}>
+    <Row canWrap align="flex-start" gap={6} rowGap={8}>
       {children}
     </Row>
   );

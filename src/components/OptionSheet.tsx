@@ -1,15 +1,11 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
-import Square from 'lucide-react-native/icons/square';
-import SquareCheck from 'lucide-react-native/icons/square-check';
 import {type ReactElement, type ReactNode, useState} from 'react';
 import {FlatList, StyleSheet} from 'react-native';
 
 import {AppText, Caption} from './AppText';
 import {Button} from './Button';
-import {Icon} from './Icon';
 import {Divider, Stack} from './Layout';
 import {SearchInput} from './SearchInput';
+import {SelectionMark} from './SelectionMark';
 import {Sheet} from './Sheet';
 import {Touchable} from './Touchable';
 import {matchesSearch} from '../utils/textSearch';
@@ -39,20 +35,16 @@ interface OptionRowProps {
 }
 
 export function OptionRow({option, isSelected, isMultiple, onPress}: OptionRowProps): ReactElement {
-  const [selectedIcon, emptyIcon] = isMultiple ? [SquareCheck, Square] : [CircleDot, Circle];
+  const role = isMultiple ? 'checkbox' : 'radio';
   return (
     <Touchable
-      role={isMultiple ? 'checkbox' : 'radio'}
+      role={role}
       aria-label={option.label}
       accessibilityHint={option.description}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.row}>
-      <Icon
-        icon={isSelected ? selectedIcon : emptyIcon}
-        size={22}
-        color={isSelected ? 'primary' : 'textSecondary'}
-      />
+      <SelectionMark shape={role} isSelected={isSelected} />
       <Stack isFlexible>
         <AppText weight={isSelected ? 'semibold' : 'regular'}>{option.label}</AppText>
         {option.description !== undefined && <Caption>{option.description}</Caption>}

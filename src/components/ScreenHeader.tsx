@@ -82,5 +82,5 @@ export function ScreenHeader(props: HeaderProps & {isModal?: boolean}): ReactEle
 
 const useStyles = createThemedStyles(colors => ({
   band: {backgroundColor: colors.header, paddingHorizontal: GUTTER, paddingBottom: 12},
-  navigationRow: {marginLeft: -10, marginRight: -8},
+  navigationRow: {marginLeft: -10, marginRight: -4},
 }));

@@ -13,7 +13,7 @@ export function SeaIllustration(): ReactElement {
       <ShipShape
         shipType="container"
         color={colors.primary}
-        transform="translate(32 56) scale(2.24)"
+        transform="translate(32 59) scale(2.24)"
       />
       <Path
         d="M6.34 116q19.4-8 38.83 0t38.83 0t38.83 0t38.83 0A84 84 0 0 1 6.34 116Z"

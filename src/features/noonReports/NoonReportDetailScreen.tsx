@@ -107,7 +107,7 @@ function ReportDetail({vessel, report}: {vessel: Vessel; report: ReportResult}):
         ))}
         <RemarksCard report={record} />
         {stored && canManageCompany(user) && <RecordHistory entityId={record.id} />}
-        {stored && (
+        {stored && !canManageCompany(user) && (
           <Caption align="center">
             Filed by {formatPersonName(stored.createdByName)} on {formatDateTime(stored.createdAt)}
           </Caption>

@@ -1,11 +1,11 @@
 import Plus from 'lucide-react-native/icons/plus';
-import {type ReactElement, useEffect, useState} from 'react';
-import {toast} from 'sonner-native';
+import type {ReactElement} from 'react';
 
-import {ReportForm} from './form/ReportForm';
-import {getDraftKey, readDraft, type ReportDraft} from './form/reportDrafts';
+import {ReportForm, type ReportSubject} from './form/ReportForm';
+import {getDraftKey} from './form/reportDrafts';
 import {getDefaultReportTime} from './form/reportPrefill';
 import {findSurroundings} from './form/useReportContext';
+import {useReportDraft} from './form/useReportDraft';
 import {useReport, useReports} from './useReports';
 import {useVessel} from '../../api/cachedQueries';
 import type {Vessel} from '../../api/generated';
@@ -13,12 +13,10 @@ import {EmptyState} from '../../components/EmptyState';
 import {Screen, ScrollContent} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
 import {useDevice} from '../../device/DeviceServices';
-import {type ScreenProps, useRootNavigation} from '../../utils/routes';
+import {type RootStackParams, type ScreenProps, useRootNavigation} from '../../utils/routes';
 import {getCurrentMinute} from '../../utils/timeFormat';
-import {useUnsavedPhotoRemoval} from '../photos/useUnsavedPhotoRemoval';
 import {useCurrentUser} from '../session/sessionContext';
 import {PlaceholderScreen} from '../syncStatus/QueryPlaceholder';
-import {confirmStored} from '../syncStatus/storageFailure';
 import {usePortReportOffers} from '../voyages/usePortReportOffers';
 import {useVoyages} from '../voyages/useVoyages';
 
@@ -42,41 +40,15 @@ function VoyageRequired({vessel}: {vessel: Vessel}): ReactElement {
   );
 }
 
-export function NoonReportFormScreen({
-  route: {params},
-}: ScreenProps<'NoonReportForm'>): ReactElement {
-  const {vesselId, reportId} = params;
-  const {storage, requestConfirmation} = useDevice();
-  const leaveForm = usePortReportOffers(vesselId);
-  const deleteUnsavedPhotos = useUnsavedPhotoRemoval();
-  const vesselQuery = useVessel(vesselId);
-  const voyagesQuery = useVoyages(vesselId);
-  const reportsQuery = useReports(vesselId);
-  const reportQuery = useReport(vesselId, reportId);
+/** Reads the draft on each mount, so typed values return if the form has to wait for data again. */
+function DraftedReportForm({
+  params,
+  ...subject
+}: ReportSubject & {params: RootStackParams['NoonReportForm']}): ReactElement {
+  const {storage} = useDevice();
+  const leaveForm = usePortReportOffers(params.vesselId);
   const draftKey = getDraftKey(useCurrentUser().userId, params);
-  const [draft, setDraft] = useState<ReportDraft | null>();
-
-  useEffect(() => {
-    readDraft(storage, draftKey).then(setDraft, () => {
-      toast.error('The phone’s storage cannot be read', {
-        description: 'An earlier draft may be missing.',
-      });
-      setDraft(null);
-    });
-  }, [storage, draftKey]);
-
-  async function discardDraft(photoIds: string[]): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Discard this draft?',
-      message: 'What you typed into it is deleted.',
-      confirmLabel: 'Discard',
-      isDestructive: true,
-    });
-    if (isConfirmed && (await confirmStored(storage.removeItem(draftKey)))) {
-      setDraft(null);
-      await deleteUnsavedPhotos(photoIds);
-    }
-  }
+  const {draft, discardDraft} = useReportDraft(draftKey);
 
   async function finishForm(): Promise<void> {
     // The report is stored, so a draft that cannot be removed must not keep the form open.
@@ -84,10 +56,34 @@ export function NoonReportFormScreen({
     await leaveForm(params.offers ?? []);
   }
 
+  if (draft === undefined) {
+    return <PlaceholderScreen isModal title="Noon report" error={undefined} />;
+  }
+  return (
+    <ReportForm
+      {...subject}
+      key={draft?.savedAt}
+      draft={draft}
+      draftKey={draftKey}
+      onDiscardDraft={discardDraft}
+      onSaved={finishForm}
+    />
+  );
+}
+
+export function NoonReportFormScreen({
+  route: {params},
+}: ScreenProps<'NoonReportForm'>): ReactElement {
+  const {vesselId, reportId} = params;
+  const vesselQuery = useVessel(vesselId);
+  const voyagesQuery = useVoyages(vesselId);
+  const reportsQuery = useReports(vesselId);
+  const reportQuery = useReport(vesselId, reportId);
+
   const queries = [vesselQuery, voyagesQuery, reportsQuery, ...(reportId ? [reportQuery] : [])];
   const pendingQuery = queries.find(query => !query.data);
   const vessel = vesselQuery.data;
-  if (!vessel || pendingQuery || draft === undefined) {
+  if (!vessel || pendingQuery) {
     return <PlaceholderScreen isModal title="Noon report" error={pendingQuery?.error} />;
   }
 
@@ -106,15 +102,11 @@ export function NoonReportFormScreen({
       currentMinute: getCurrentMinute(),
     });
   return (
-    <ReportForm
-      key={draft?.savedAt}
+    <DraftedReportForm
+      params={params}
       vessel={vessel}
       report={reportQuery.data}
       initialSurroundings={findSurroundings(reportTime, reports, voyages)}
-      draft={draft}
-      draftKey={draftKey}
-      onDiscardDraft={discardDraft}
-      onSaved={finishForm}
     />
   );
 }

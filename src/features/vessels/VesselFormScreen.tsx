@@ -1,10 +1,15 @@
-import type {ReactElement} from 'react';
+import {type ReactElement, useEffect, useState} from 'react';
 import {useForm} from 'react-hook-form';
 
 import {DcsParticularsCard} from './DcsParticularsCard';
 import {VesselFuelsCard} from './VesselFuelsCard';
 import {VesselRemovalActions} from './VesselRemovalActions';
-import {buildVesselInput, createVesselFormValues, type VesselFormValues} from './vesselFormValues';
+import {
+  buildVesselInput,
+  buildVesselPatch,
+  createVesselFormValues,
+  type VesselFormValues,
+} from './vesselFormValues';
 import {SHIP_TYPES, type VesselInput, vesselInputSchema} from '../../../core/vessel/vesselSchemas';
 import {useFactorTable, useVessels} from '../../api/cachedQueries';
 import {describeFailure, showFailureToast} from '../../api/failureMessages';
@@ -29,6 +34,7 @@ import {createFormResolver} from '../../utils/formResolver';
 import {SHIP_TYPE_LABELS} from '../../utils/labels';
 import {type ScreenProps, useRootNavigation} from '../../utils/routes';
 import {PhotoField} from '../photos/PhotoField';
+import {useUnsavedPhotoRemoval} from '../photos/useUnsavedPhotoRemoval';
 import {OfflineNotice} from '../syncStatus/OfflineNotice';
 import {PlaceholderScreen} from '../syncStatus/QueryPlaceholder';
 import {confirmStored} from '../syncStatus/storageFailure';
@@ -55,9 +61,20 @@ function VesselForm({vessel, factors}: VesselFormProps): ReactElement {
   });
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
 
+  const [initialVessel] = useState(vessel);
+
+  const deleteUnsavedPhotos = useUnsavedPhotoRemoval();
+  const {getValues} = form;
+  useEffect(
+    () => () => {
+      deleteUnsavedPhotos(getValues('photoIds'));
+    },
+    [deleteUnsavedPhotos, getValues],
+  );
+
   async function saveVessel(input: VesselInput): Promise<void> {
-    const {data: savedVessel, error} = await (vessel
-      ? updateVessel({id: vessel.id, vesselPatch: input})
+    const {data: savedVessel, error} = await (initialVessel
+      ? updateVessel({id: initialVessel.id, vesselPatch: buildVesselPatch(initialVessel, input)})
       : createVessel({vesselInput: input}));
     if (error?.code === 'duplicate_imo_number') {
       form.setError('imoNumber', {message: describeFailure(error).message}, {shouldFocus: true});
@@ -67,9 +84,9 @@ function VesselForm({vessel, factors}: VesselFormProps): ReactElement {
       await confirmStored(queue.saveVesselPhoto(savedVessel.id, savedVessel.photoId));
       playSuccessHaptic();
       releaseGuard();
-      navigation.goBack();
-      if (!vessel) {
-        navigation.navigate('VesselDetail', {vesselId: savedVessel.id});
+      // The user may have closed the form while the request was in flight.
+      if (navigation.isFocused()) {
+        navigation.popTo('VesselDetail', {vesselId: savedVessel.id}, {merge: true});
       }
     }
   }

@@ -1,19 +1,13 @@
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 
+import {buildFuelOptions, FuelGradeNotice} from './fuelOptions';
 import type {VesselFormValues} from './vesselFormValues';
 import {METHANE_SLIP_PERCENT} from '../../../core/ets/etsRules';
 import {LNG_FUEL_TYPE} from '../../../core/factors/defaultFactors';
 import type {EmissionFactor} from '../../api/generated';
 import {Card, CardHeader} from '../../components/Card';
-import {Notice} from '../../components/Notice';
 import {MultiSelectField, SelectField} from '../../components/form/SelectField';
-
-const FUEL_GRADES: Partial<Record<string, string>> = {
-  HFO: 'Grades RME to RMK',
-  LFO: 'Grades RMA to RMD',
-  MDO_MGO: 'Grades DMX to DMB',
-};
 
 const ENGINE_TYPES: {value: number; label: string}[] = [
   {value: METHANE_SLIP_PERCENT.ottoMediumSpeed, label: 'Otto, medium speed'},
@@ -46,17 +40,8 @@ export function VesselFuelsCard({factors}: {factors: EmissionFactor[]}): ReactEl
         name="fuelTypes"
         label="Fuel types"
         hint="The noon report asks for each of these."
-        options={factors.map(({fuelType, name}) => ({
-          value: fuelType,
-          label: name,
-          description: FUEL_GRADES[fuelType],
-        }))}
-        sheetHeader={
-          <Notice
-            title="Burning VLSFO?"
-            message="That is a sulphur class. Go by the ISO 8217 grade on the delivery note."
-          />
-        }
+        options={buildFuelOptions(factors)}
+        sheetHeader={<FuelGradeNotice />}
       />
       {fuelTypes.includes(LNG_FUEL_TYPE) && (
         <>

@@ -1,7 +1,12 @@
 import {DEFAULT_METHANE_SLIP_PERCENT} from '../../../core/ets/etsRules';
 import {LNG_FUEL_TYPE} from '../../../core/factors/defaultFactors';
-import type {FuelMeasurementMethod, IceClass, ShipType} from '../../../core/vessel/vesselSchemas';
-import type {Vessel} from '../../api/generated';
+import type {
+  FuelMeasurementMethod,
+  IceClass,
+  ShipType,
+  VesselInput,
+} from '../../../core/vessel/vesselSchemas';
+import type {Vessel, VesselPatch} from '../../api/generated';
 import {type DecimalSeparator, formatNumberInput, readNumberInput} from '../../utils/numberParsing';
 
 export interface VesselFormValues {
@@ -51,6 +56,16 @@ export function createVesselFormValues(
     auxiliaryEngineMethaneSlipPercent:
       vessel?.auxiliaryEngineMethaneSlipPercent ?? DEFAULT_METHANE_SLIP_PERCENT,
   };
+}
+
+/** Omits the unchanged fields, so that a save keeps another admin's change to them. */
+export function buildVesselPatch(vessel: Vessel, input: VesselInput): VesselPatch {
+  const storedValues: Record<string, unknown> = vessel;
+  return Object.fromEntries(
+    Object.entries(input).filter(
+      ([field, value]) => JSON.stringify(value) !== JSON.stringify(storedValues[field]),
+    ),
+  );
 }
 
 /** Returns the input of `vesselInputSchema`. The engine types are left as stored while hidden. */

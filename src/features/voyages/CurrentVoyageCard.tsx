@@ -64,7 +64,7 @@ export function CurrentVoyageCard({vessel, voyages}: CurrentVoyageCardProps): Re
       onPress={() => navigation.navigate('VoyageForm', {vesselId: vessel.id, voyageId: id})}
       style={styles.card}>
       <Row>
-        <AppText variant="heading" color="onHeader" numberOfLines={1}>
+        <AppText variant="heading" color="onHeader" numberOfLines={1} style={styles.port}>
           {departurePort.name}
         </AppText>
         <RouteTrack vessel={vessel} hasArrived={arrivalTime !== null} />
@@ -86,6 +86,7 @@ export function CurrentVoyageCard({vessel, voyages}: CurrentVoyageCardProps): Re
 
 const useStyles = createThemedStyles(colors => ({
   card: {padding: 12, borderRadius: radii.button, backgroundColor: colors.headerInset},
+  port: {flexShrink: 0, maxWidth: '42%'},
   track: {flex: 1, minWidth: 56},
   line: {flex: 1, height: 2},
   sailed: {borderRadius: 1, backgroundColor: colors.accent},

@@ -32,6 +32,7 @@ export function CoordinateField({axis}: {axis: Axis}): ReactElement {
           <BoxInput
             {...inputProps}
             aria-label={`${label} degrees`}
+            placeholder="deg"
             value={value.degrees}
             onChangeText={text => setValue(changeDegrees(value, text))}
             style={[styles.input, {flexGrow: Math.max(3, value.degrees.length)}]}
@@ -41,6 +42,7 @@ export function CoordinateField({axis}: {axis: Axis}): ReactElement {
           <BoxInput
             {...inputProps}
             aria-label={`${label} minutes`}
+            placeholder="min"
             value={value.minutes}
             onChangeText={minutes => setValue({...value, minutes})}
             style={[styles.input, styles.minutes]}

@@ -4,7 +4,7 @@ import {useWatch} from 'react-hook-form';
 import {toast} from 'sonner-native';
 
 import {DraftAutosave} from './DraftAutosave';
-import {FuelCard} from './FuelCard';
+import {FuelCards} from './FuelCards';
 import {LiveFindings} from './LiveFindings';
 import {NavigationCard} from './NavigationCard';
 import {PrefillUpdater} from './PrefillUpdater';
@@ -56,12 +56,15 @@ function LiveCo2Figure(): ReactElement {
   );
 }
 
-interface ReportFormProps {
+export interface ReportSubject {
   vessel: Vessel;
   /** Undefined for a new report. */
   report: LocalReport | undefined;
   /** What a new report is prefilled from. */
   initialSurroundings: ReportSurroundings;
+}
+
+interface ReportFormProps extends ReportSubject {
   draft: ReportDraft | null;
   draftKey: string;
   onDiscardDraft: (photoIds: string[]) => Promise<void>;
@@ -135,14 +138,7 @@ export function ReportForm(props: ReportFormProps): ReactElement {
       )}
       <TimeCard context={context} lockedYears={vessel.lockedYears} />
       <NavigationCard surroundings={context} />
-      {values.fuels.map(({fuelType}, fuelIndex) => (
-        <FuelCard
-          key={fuelType}
-          fuelIndex={fuelIndex}
-          fuelType={fuelType}
-          previousReport={previousReport}
-        />
-      ))}
+      <FuelCards previousReport={previousReport} />
       <LiveFindings section="fuelTotal" surroundings={context} />
       <Card>
         <CardHeader title="Photos and remarks" />

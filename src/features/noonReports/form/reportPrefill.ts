@@ -132,10 +132,13 @@ export function getPrefilledValues(
 
 export function createNewReportValues(
   surroundings: ReportSurroundings,
-  fuelTypes: readonly string[],
+  vesselFuelTypes: readonly string[],
   separator: DecimalSeparator,
 ): ReportFormValues {
   const status = getPrefilledStatus(surroundings);
+  const fuelsOnBoard =
+    surroundings.previousReport?.remainingOnBoard.filter(({tonnes}) => tonnes > 0) ?? [];
+  const fuelTypes = [...vesselFuelTypes, ...fuelsOnBoard.map(fuel => fuel.fuelType)];
   return {
     ...getPrefilledValues(surroundings, status, separator),
     reportTime: surroundings.reportTime,

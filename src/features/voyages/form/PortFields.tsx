@@ -15,7 +15,11 @@ import {matchesSearch} from '../../../utils/textSearch';
 const MAX_SUGGESTION_COUNT = 4;
 
 /** Returns ports of `voyages` (newest first) that match what is typed, until one is chosen. */
-function suggestPorts(voyages: readonly VoyageRecord[], typedPort: Port): Port[] {
+function suggestPorts(
+  voyages: readonly VoyageRecord[],
+  typedPort: Port,
+  oppositePort: Port,
+): Port[] {
   const portsByKey = new Map<string, Port>();
   for (const port of voyages.flatMap(voyage => [voyage.arrivalPort, voyage.departurePort])) {
     const key = `${port?.countryCode} ${port?.name}`;
@@ -27,7 +31,7 @@ function suggestPorts(voyages: readonly VoyageRecord[], typedPort: Port): Port[]
     return [];
   }
   return [...portsByKey.values()]
-    .filter(port => matchesSearch(port.name, typedPort.name))
+    .filter(port => port.name !== oppositePort.name && matchesSearch(port.name, typedPort.name))
     .slice(0, MAX_SUGGESTION_COUNT);
 }
 
@@ -38,8 +42,11 @@ interface PortFieldsProps {
 
 export function PortFields({name, voyages}: PortFieldsProps): ReactElement {
   const {setValue, formState} = useFormContext<VoyageFormValues>();
-  const port = useWatch<VoyageFormValues, typeof name>({name});
-  const suggestions = suggestPorts(voyages, port);
+  const oppositeName = name === 'departurePort' ? 'arrivalPort' : 'departurePort';
+  const [port, oppositePort] = useWatch<VoyageFormValues, [typeof name, typeof name]>({
+    name: [name, oppositeName],
+  });
+  const suggestions = suggestPorts(voyages, port, oppositePort);
   const prefix = name === 'departurePort' ? 'Departure' : 'Arrival';
   const options = {shouldDirty: true, shouldValidate: formState.isSubmitted};
 

@@ -69,7 +69,7 @@ export function ArrivalCard(props: VoyageCardProps & {shipType: ShipType}): Reac
         placeholder="Not arrived yet"
         hint="An arrival time closes the voyage."
       />
-      {hasArrived && <TextButton icon={X} label="Not arrived yet" onPress={clearArrivalTime} />}
+      {hasArrived && <TextButton icon={X} label="Clear arrival time" onPress={clearArrivalTime} />}
       <PortFields name="arrivalPort" voyages={props.voyages} />
       <EtsFields shipType={props.shipType} />
     </Card>
