@@ -75,7 +75,11 @@ function deleteSession(context: RequestContext): FakeResponse {
 }
 
 function joinCompany(user: Profile, company: Company, {role, vesselIds = []}: InviteInput): void {
-  user.membership = {companyId: company.id, companyName: company.name, role, vesselIds};
+  const {id: companyId, name: companyName, adminNames} = company;
+  if (role === 'admin') {
+    adminNames.push(user.displayName);
+  }
+  user.membership = {companyId, companyName, adminNames, role, vesselIds};
 }
 
 function createCompany(context: RequestContext): FakeResponse<Profile> {
@@ -83,6 +87,7 @@ function createCompany(context: RequestContext): FakeResponse<Profile> {
   const company: Company = {
     ...parseInput(companyInputSchema, context.body),
     id: randomUUID(),
+    adminNames: [],
     invites: new Map(),
     vessels: new Map(),
     voyages: new Map(),

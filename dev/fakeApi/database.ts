@@ -31,6 +31,7 @@ export interface LockRow {
 export interface Company {
   id: string;
   name: string;
+  adminNames: string[];
   invites: Map<string, Invite>;
   vessels: Map<string, VesselRow>;
   voyages: Map<string, VoyageRow>;

@@ -17,10 +17,10 @@ function getFiledReport() {
   return fleet.listReports()[1];
 }
 
-async function reopenFormAfterRestart() {
+async function reopenFormAfterRestart(buttonName: string) {
   await app.restartApp();
   await openVessel();
-  await pressButton('Add noon report');
+  await pressButton(buttonName);
 }
 
 describe('the report form', () => {
@@ -72,7 +72,7 @@ describe('a draft', () => {
     await fillReportForm({Distance: '28'});
     app.device.photos.hasPendingPhoto = true;
 
-    await reopenFormAfterRestart();
+    await reopenFormAfterRestart('Finish your draft report');
 
     expect(screen.getByLabelText('Distance')).toHaveDisplayValue('28');
     expect(screen.getByRole('button', {name: 'Remove photo 1'})).toBeOnTheScreen();
@@ -81,7 +81,7 @@ describe('a draft', () => {
   it('is removed when the report is saved', async () => {
     await fileReport();
 
-    await reopenFormAfterRestart();
+    await reopenFormAfterRestart('Add noon report');
 
     expect(screen.queryByText(/Draft restored/)).toBeNull();
   });
