@@ -19,7 +19,13 @@ function buildReportEntries(texts: string[]): ResponseCache {
 }
 
 function buildProfileEntry(vesselIds: string[]): ResponseCache {
-  const membership = {companyId: 'company', companyName: '', role: 'officer' as const, vesselIds};
+  const membership = {
+    companyId: 'company',
+    companyName: '',
+    adminNames: [],
+    role: 'officer' as const,
+    vesselIds,
+  };
   return {profile: {data: {...buildUser('Officer'), membership}, fetchedAtMs: 0}};
 }
 
