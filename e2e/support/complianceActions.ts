@@ -3,13 +3,16 @@ import {expect, type Page} from '@playwright/test';
 import {chooseYear, findButton, findText, openTab, openVessel, pressButton} from './appActions';
 import {callApi, type TestUser} from './testApi';
 import type {Vessel} from '../../src/api/generated';
+import {GUTTER} from '../../src/theme/metrics';
 
 /** Goes from Fleet to a vessel's Compliance tab, and waits for the result of `year`. */
 export async function openCompliance(page: Page, year: number, vesselName?: string): Promise<void> {
   await openVessel(page, vesselName);
   await openTab(page, 'Compliance');
   // A click during the tab's slide would scroll the pager sideways.
-  await expect(findButton(page, /^Year \d{4}$/)).toBeInViewport({ratio: 1});
+  await expect
+    .poll(() => findButton(page, /^Year \d{4}$/).boundingBox())
+    .toMatchObject({x: GUTTER});
   await chooseYear(page, year);
   await expect(findText(page, /^As of /)).toBeVisible();
 }
