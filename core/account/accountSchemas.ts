@@ -1,6 +1,8 @@
 import {z} from 'zod';
 
-import {createTextSchema, rejectUnstorableText} from '../common/fieldSchemas.ts';
+import {removeDuplicates} from '../common/collections.ts';
+import {createTextSchema, idSchema, rejectUnstorableText} from '../common/fieldSchemas.ts';
+import {ROLES} from '../permissions/permissions.ts';
 
 export const MIN_PASSWORD_LENGTH = 8;
 export const ONE_TIME_CODE_LENGTH = 8;
@@ -16,6 +18,11 @@ export const companyInputSchema = z.object({name: createTextSchema(120)});
 export const profileInputSchema = z.object({
   displayName: createTextSchema(120),
   rank: createTextSchema(80, 0).nullable(),
+});
+
+export const memberAccessSchema = z.object({
+  role: z.enum(ROLES).meta({id: 'Role'}),
+  vesselIds: z.array(idSchema).max(2000).overwrite(removeDuplicates),
 });
 
 export const passwordChangeSchema = z.object({

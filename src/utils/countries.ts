@@ -1,6 +1,8 @@
 import {getName, getNames, registerLocale} from 'i18n-iso-countries';
 import englishNames from 'i18n-iso-countries/langs/en.json';
 
+import {sortByName} from './nameOrder';
+
 registerLocale(englishNames);
 
 export function getCountryName(countryCode: string): string {
@@ -15,7 +17,6 @@ export interface Country {
 }
 
 export function listCountries(): Country[] {
-  return Object.entries(getNames('en', {select: 'all'}))
-    .map(([code, [name = code, ...aliases]]) => ({code, name, aliases}))
-    .sort((left, right) => left.name.localeCompare(right.name));
+  const entries = Object.entries(getNames('en', {select: 'all'}));
+  return sortByName(entries.map(([code, [name = code, ...aliases]]) => ({code, name, aliases})));
 }

@@ -1,12 +1,9 @@
 import {z} from 'zod';
 
-import {removeDuplicates} from '../../../core/common/collections.ts';
+import {memberAccessSchema} from '../../../core/account/accountSchemas.ts';
 import {idSchema, timeSchema} from '../../../core/common/fieldSchemas.ts';
-import {ROLES} from '../../../core/permissions/permissions.ts';
 
-export const roleSchema = z.enum(ROLES).meta({id: 'Role'});
-
-export const vesselIdsSchema = z.array(idSchema).max(2000).overwrite(removeDuplicates);
+export const {role: roleSchema, vesselIds: vesselIdsSchema} = memberAccessSchema.shape;
 
 export const memberSchema = z
   .object({

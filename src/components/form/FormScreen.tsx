@@ -3,6 +3,7 @@ import {type FieldValues, FormProvider, type UseFormReturn} from 'react-hook-for
 import {KeyboardToolbar, useKeyboardState} from 'react-native-keyboard-controller';
 
 import {FormScrollView} from './FormScrollView';
+import {useRevalidation} from './useRevalidation';
 import {BottomBar, Screen} from '../Screen';
 import {ScreenHeader} from '../ScreenHeader';
 
@@ -26,6 +27,7 @@ export function FormScreen<Values extends FieldValues, Output>(
   props: FormScreenProps<Values, Output>,
 ): ReactElement {
   const {form, title, subtitle, headerActions, footer, children} = props;
+  useRevalidation(form);
   return (
     <FormProvider {...form}>
       <Screen>

@@ -1,8 +1,6 @@
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 
-import {useFormCompletion} from './useFormCompletion';
-import {useRevalidation} from './useRevalidation';
 import {MIN_PASSWORD_LENGTH, passwordChangeSchema} from '../../../core/account/accountSchemas';
 import {isApiError} from '../../api/failure';
 import {type PasswordChange, useChangePasswordMutation} from '../../api/generated';
@@ -16,6 +14,7 @@ import {createFormResolver} from '../../utils/formResolver';
 import {describeRuleCode} from '../../utils/issueMessages';
 import {useCurrentUser} from '../session/sessionContext';
 import {OfflineNotice} from '../syncStatus/OfflineNotice';
+import {useFormCompletion} from '../syncStatus/useFormCompletion';
 
 const resolver = createFormResolver<PasswordChange & {repeatedPassword: string}, PasswordChange>({
   schema: passwordChangeSchema,
@@ -38,7 +37,6 @@ export function PasswordFormScreen(): ReactElement {
     resolver,
   });
   const completeForm = useFormCompletion(form.formState.isDirty);
-  useRevalidation(form);
 
   async function savePassword(passwordChange: PasswordChange): Promise<void> {
     const {error} = await changePassword({passwordChange});

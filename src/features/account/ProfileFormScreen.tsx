@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
 import {useForm} from 'react-hook-form';
 
-import {useFormCompletion} from './useFormCompletion';
 import {profileInputSchema} from '../../../core/account/accountSchemas';
 import {type ProfilePatch, useUpdateProfileMutation} from '../../api/generated';
 import {Button} from '../../components/Button';
@@ -11,6 +10,7 @@ import {TextField} from '../../components/form/TextField';
 import {createFormResolver} from '../../utils/formResolver';
 import {useCurrentUser} from '../session/sessionContext';
 import {OfflineNotice} from '../syncStatus/OfflineNotice';
+import {useFormCompletion} from '../syncStatus/useFormCompletion';
 
 const resolver = createFormResolver<{displayName: string; rank: string}, ProfilePatch>({
   schema: profileInputSchema,

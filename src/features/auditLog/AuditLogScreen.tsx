@@ -21,8 +21,8 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {VirtualList} from '../../components/VirtualList';
 import {useSync} from '../../sync/SyncContext';
 import {formatVesselIdentity} from '../../utils/labels';
+import {sortByName} from '../../utils/nameOrder';
 import {formatClockTime} from '../../utils/timeFormat';
-import {sortVesselsByName} from '../fleet/fleetRows';
 import {PageFooter} from '../syncStatus/PageFooter';
 import {QueryPlaceholder} from '../syncStatus/QueryPlaceholder';
 import {SyncBanner} from '../syncStatus/SyncBanner';
@@ -112,7 +112,7 @@ export function AuditLogScreen(): ReactElement {
           title="Show changes for"
           options={[
             {value: undefined, label: UNFILTERED_LABEL},
-            ...sortVesselsByName(vessels).map(vessel => ({
+            ...sortByName(vessels).map(vessel => ({
               value: vessel.id,
               label: vessel.name,
               description: formatVesselIdentity(vessel),

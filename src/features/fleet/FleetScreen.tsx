@@ -5,7 +5,7 @@ import {type ReactElement, useMemo, useState} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {VesselCard} from './VesselCard';
-import {buildFleetRows, type FleetRow, sortVesselsByName} from './fleetRows';
+import {buildFleetRows, type FleetRow} from './fleetRows';
 import {canManageCompany} from '../../../core/permissions/permissions';
 import {useVessels} from '../../api/cachedQueries';
 import type {Vessel} from '../../api/generated';
@@ -19,6 +19,7 @@ import {SearchInput} from '../../components/SearchInput';
 import {SectionHeader} from '../../components/SectionHeader';
 import {VirtualList} from '../../components/VirtualList';
 import {useSync} from '../../sync/SyncContext';
+import {sortByName} from '../../utils/nameOrder';
 import {formatCount} from '../../utils/numberFormat';
 import {useRootNavigation} from '../../utils/routes';
 import {getCurrentYear} from '../../utils/timeFormat';
@@ -30,7 +31,7 @@ function FleetList({vessels, query}: {vessels: Vessel[]; query: string}): ReactE
   const user = useCurrentUser();
   const {refreshData} = useSync();
   const [isArchiveOpen, setIsArchiveOpen] = useState(false);
-  const sortedVessels = useMemo(() => sortVesselsByName(vessels), [vessels]);
+  const sortedVessels = useMemo(() => sortByName(vessels), [vessels]);
   const rows = buildFleetRows(sortedVessels, {user, query, isArchiveOpen});
 
   function renderRow(row: FleetRow): ReactElement {

@@ -9,12 +9,6 @@ export type FleetRow =
   | {kind: 'vessel'; key: string; vessel: Vessel}
   | {kind: 'archiveToggle'; key: string; vesselCount: number};
 
-const nameCollator = new Intl.Collator('en', {numeric: true});
-
-export function sortVesselsByName<Item extends {name: string}>(vessels: readonly Item[]): Item[] {
-  return [...vessels].sort((left, right) => nameCollator.compare(left.name, right.name));
-}
-
 function matchesVessel(vessel: Vessel, query: string): boolean {
   return vessel.imoNumber.includes(normalizeImoNumber(query)) || matchesSearch(vessel.name, query);
 }

@@ -1,6 +1,6 @@
 import {CII_RATINGS} from '../../../core/cii/ciiSchemas';
 import type {FleetReportRow} from '../../api/generated';
-import {sortVesselsByName} from '../fleet/fleetRows';
+import {sortByName} from '../../utils/nameOrder';
 import {CII_STATUS_TEXTS} from '../resultTexts/ciiTexts';
 
 export type FleetColumn = 'name' | 'co2' | 'ets' | 'cii';
@@ -47,7 +47,7 @@ export function sortFleetRows(
   rows: readonly FleetReportRow[],
   {column, isDescending}: FleetSort,
 ): FleetReportRow[] {
-  const rowsByName = sortVesselsByName(rows);
+  const rowsByName = sortByName(rows);
   if (column === 'name') {
     return isDescending ? rowsByName.reverse() : rowsByName;
   }

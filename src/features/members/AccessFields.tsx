@@ -9,7 +9,7 @@ import {Notice} from '../../components/Notice';
 import {RadioField} from '../../components/form/RadioField';
 import {MultiSelectField} from '../../components/form/SelectField';
 import {formatVesselIdentity, ROLE_LABELS} from '../../utils/labels';
-import {sortVesselsByName} from '../fleet/fleetRows';
+import {sortByName} from '../../utils/nameOrder';
 
 const ROLE_OPTIONS = ROLES.map(role => ({
   value: role,
@@ -21,7 +21,7 @@ const ROLE_OPTIONS = ROLES.map(role => ({
 export function AccessFields({storedVesselIds = []}: {storedVesselIds?: string[]}): ReactElement {
   const role = useWatch<MemberAccess, 'role'>({name: 'role'});
   const {data: vessels} = useVessels();
-  const vesselOptions = sortVesselsByName(vessels ?? [])
+  const vesselOptions = sortByName(vessels ?? [])
     .filter(({id, isArchived}) => !isArchived || storedVesselIds.includes(id))
     .map(vessel => ({
       value: vessel.id,

@@ -3,7 +3,8 @@ import {useForm} from 'react-hook-form';
 
 import {AccessFields} from './AccessFields';
 import {InviteDetails} from './InviteDetails';
-import {type MemberAccess, memberAccessSchema} from './memberAccess';
+import {type MemberAccess} from './memberAccess';
+import {memberAccessSchema} from '../../../core/account/accountSchemas';
 import {showFailureToast} from '../../api/failureMessages';
 import {type Invite, useCreateInviteMutation} from '../../api/generated';
 import {Button} from '../../components/Button';

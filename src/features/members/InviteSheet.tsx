@@ -8,7 +8,7 @@ import {type Invite, useDeleteInviteMutation} from '../../api/generated';
 import {Button} from '../../components/Button';
 import {Sheet} from '../../components/Sheet';
 import {useDevice} from '../../device/DeviceServices';
-import {showResultToast} from '../account/useFormCompletion';
+import {showResultToast} from '../syncStatus/useFormCompletion';
 
 interface InviteSheetProps {
   invite: Invite;

@@ -5,7 +5,8 @@ import {useForm} from 'react-hook-form';
 
 import {AccessFields} from './AccessFields';
 import {ResetCodeRow} from './ResetCodeRow';
-import {buildAccessPatch, type MemberAccess, memberAccessSchema} from './memberAccess';
+import {buildAccessPatch, type MemberAccess} from './memberAccess';
+import {memberAccessSchema} from '../../../core/account/accountSchemas';
 import {
   type Member,
   useDeleteMemberMutation,
@@ -21,10 +22,10 @@ import {type Confirmation, useDevice} from '../../device/DeviceServices';
 import {createFormResolver} from '../../utils/formResolver';
 import type {ScreenProps} from '../../utils/routes';
 import {PersonSummary} from '../account/PersonSummary';
-import {useFormCompletion} from '../account/useFormCompletion';
 import {useCurrentUser} from '../session/sessionContext';
 import {OfflineNotice} from '../syncStatus/OfflineNotice';
 import {PlaceholderScreen} from '../syncStatus/QueryPlaceholder';
+import {useFormCompletion} from '../syncStatus/useFormCompletion';
 
 const TITLE = 'Team member';
 

@@ -1,11 +1,7 @@
-import {z} from 'zod';
-
-import {ROLES, type Role} from '../../../core/permissions/permissions';
+import type {Role} from '../../../core/permissions/permissions';
 import type {Member} from '../../api/generated';
 
 export type MemberAccess = Pick<Member, 'role' | 'vesselIds'>;
-
-export const memberAccessSchema = z.object({role: z.enum(ROLES), vesselIds: z.array(z.string())});
 
 export const ROLE_DESCRIPTIONS: Record<Role, string> = {
   admin: 'Manages vessels, people, tables and locks',

@@ -1,4 +1,5 @@
 import type {PeriodLock} from '../../api/generated';
+import {compareNames} from '../../utils/nameOrder';
 import {matchesSearch} from '../../utils/textSearch';
 import {CHANGED_SINCE_LOCK_TEXT} from '../resultTexts/lockTexts';
 import {NO_DATA_TEXT} from '../resultTexts/statusText';
@@ -15,13 +16,11 @@ const SECTIONS: {title: string; includesLock: (lock: PeriodLock) => boolean}[] =
   {title: NO_DATA_TEXT.title, includesLock: lock => !lock.isLocked && !lock.hasData},
 ];
 
-const nameCollator = new Intl.Collator('en', {numeric: true, sensitivity: 'base'});
-
 /** Returns the vessels whose name matches `query`, by lock state and then by name. */
 export function buildLockRows(locks: readonly PeriodLock[], query: string): LockListRow[] {
   const matchingLocks = locks
     .filter(lock => matchesSearch(lock.vesselName, query))
-    .sort((left, right) => nameCollator.compare(left.vesselName, right.vesselName));
+    .sort((left, right) => compareNames(left.vesselName, right.vesselName));
   return SECTIONS.flatMap(({title, includesLock}): LockListRow[] => {
     const rows = matchingLocks
       .filter(includesLock)

@@ -27,9 +27,9 @@ import {useDevice} from '../../device/DeviceServices';
 import {createFormResolver} from '../../utils/formResolver';
 import {formatNumberInput, readNumberInput} from '../../utils/numberParsing';
 import type {ScreenProps} from '../../utils/routes';
-import {useFormCompletion} from '../account/useFormCompletion';
 import {OfflineNotice} from '../syncStatus/OfflineNotice';
 import {PlaceholderScreen} from '../syncStatus/QueryPlaceholder';
+import {useFormCompletion} from '../syncStatus/useFormCompletion';
 
 const reductionSchema = z.object({year: yearSchema, percent: reductionPercentSchema});
 

@@ -30,10 +30,9 @@ import {useDevice} from '../../device/DeviceServices';
 import {createFormResolver, type FieldMessages} from '../../utils/formResolver';
 import {readNumberInput} from '../../utils/numberParsing';
 import type {ScreenProps} from '../../utils/routes';
-import {useFormCompletion} from '../account/useFormCompletion';
-import {useRevalidation} from '../account/useRevalidation';
 import {OfflineNotice} from '../syncStatus/OfflineNotice';
 import {PlaceholderScreen} from '../syncStatus/QueryPlaceholder';
+import {useFormCompletion} from '../syncStatus/useFormCompletion';
 
 function CiiRowForm({rows, row}: {rows: CiiRows; row: ReferenceLine | undefined}): ReactElement {
   const {decimalSeparator, requestConfirmation} = useDevice();
@@ -60,7 +59,6 @@ function CiiRowForm({rows, row}: {rows: CiiRows; row: ReferenceLine | undefined}
     }),
   });
   const completeForm = useFormCompletion(form.formState.isDirty);
-  useRevalidation(form);
 
   async function saveRow(line: ReferenceLine): Promise<void> {
     const result = await saveEdit({

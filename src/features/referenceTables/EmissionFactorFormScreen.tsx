@@ -26,9 +26,9 @@ import {NumberField, TextField} from '../../components/form/TextField';
 import {useDevice} from '../../device/DeviceServices';
 import {createFormResolver} from '../../utils/formResolver';
 import type {ScreenProps} from '../../utils/routes';
-import {useFormCompletion} from '../account/useFormCompletion';
 import {OfflineNotice} from '../syncStatus/OfflineNotice';
 import {PlaceholderScreen} from '../syncStatus/QueryPlaceholder';
+import {useFormCompletion} from '../syncStatus/useFormCompletion';
 
 const resolver = createFormResolver({schema: factorFormSchema, buildInput: buildFactorInput});
 

@@ -24,9 +24,9 @@ import {useDevice} from '../../device/DeviceServices';
 import {useSync} from '../../sync/SyncContext';
 import {formatCount} from '../../utils/numberFormat';
 import {type ScreenProps, useRootNavigation} from '../../utils/routes';
-import {showResultToast} from '../account/useFormCompletion';
 import {QueryPlaceholder} from '../syncStatus/QueryPlaceholder';
 import {SyncBanner} from '../syncStatus/SyncBanner';
+import {showResultToast} from '../syncStatus/useFormCompletion';
 
 function describeSource(factor: EmissionFactor): string {
   if (!findDefaultFactor(factor.fuelType)) {

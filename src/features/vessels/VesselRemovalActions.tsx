@@ -2,14 +2,12 @@ import Archive from 'lucide-react-native/icons/archive';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Trash from 'lucide-react-native/icons/trash';
 import type {ReactElement} from 'react';
-import {toast} from 'sonner-native';
 
-import type {QueryError} from '../../api/failure';
-import {showFailureToast} from '../../api/failureMessages';
 import {useDeleteVesselMutation, useUpdateVesselMutation, type Vessel} from '../../api/generated';
 import {Caption} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {useDevice} from '../../device/DeviceServices';
+import {type SaveResult, showResultToast} from '../syncStatus/useFormCompletion';
 
 interface VesselRemovalActionsProps {
   vessel: Vessel;
@@ -23,11 +21,9 @@ export function VesselRemovalActions({vessel, onDone}: VesselRemovalActionsProps
   const [deleteVessel] = useDeleteVesselMutation();
   const [updateVessel] = useUpdateVesselMutation();
 
-  function reportResult({error}: {error?: QueryError}, successText: string): void {
-    if (error) {
-      showFailureToast(error);
-    } else {
-      toast.success(successText);
+  function reportResult(result: SaveResult, successText: string): void {
+    showResultToast(result, successText);
+    if (!result.error) {
       onDone();
     }
   }

@@ -9,7 +9,7 @@ import {DEFAULT_CII_REFERENCE_ROWS} from '../../../../core/cii/defaultCiiReferen
 import type {CiiReference} from '../../../api/generated';
 import {Notice} from '../../../components/Notice';
 import {useDevice} from '../../../device/DeviceServices';
-import {showResultToast} from '../../account/useFormCompletion';
+import {showResultToast} from '../../syncStatus/useFormCompletion';
 import {describeVersionOrigin, RECALCULATION_NOTE} from '../versionTexts';
 
 interface VersionNoticeProps {

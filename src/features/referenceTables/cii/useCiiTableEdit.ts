@@ -1,7 +1,7 @@
 import type {CiiRows} from './ciiRows';
 import {api} from '../../../api/api';
 import {useUpdateCiiReferenceMutation} from '../../../api/generated';
-import type {SaveResult} from '../../account/useFormCompletion';
+import type {SaveResult} from '../../syncStatus/useFormCompletion';
 
 interface TableEdit {
   /** Returns the values that the edit overwrites. */

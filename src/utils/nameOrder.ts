@@ -1,0 +1,10 @@
+const nameCollator = new Intl.Collator('en', {numeric: true});
+
+/** Comparator that puts "Vessel 2" before "Vessel 10". */
+export function compareNames(left: string, right: string): number {
+  return nameCollator.compare(left, right);
+}
+
+export function sortByName<Item extends {name: string}>(items: readonly Item[]): Item[] {
+  return [...items].sort((left, right) => compareNames(left.name, right.name));
+}
