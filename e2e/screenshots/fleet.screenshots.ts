@@ -26,7 +26,7 @@ test('sign-in', async ({page}) => {
   await captureScreen(popup, 'sign-in-page-error');
   await popup.getByRole('link', {name: 'Create an account'}).click();
   await captureScreen(popup, 'sign-up-page');
-  await popup.goBack();
+  await popup.goto(popup.url().replace('/sign-up', '/sign-in'));
   await popup.getByRole('link', {name: 'Forgot your password?'}).click();
   await captureScreen(popup, 'reset-page');
 });

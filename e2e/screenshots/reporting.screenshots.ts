@@ -71,7 +71,7 @@ test('report form, queue and photos', async ({page}) => {
   await fillFields(page, {'MDO/MGO auxiliary': '2', Cargo: '74200'});
   await captureScreen(page, 'report-form');
   await pressButton(page, 'Close');
-  await pressButton(page, 'Add noon report');
+  await pressButton(page, 'Finish your draft report');
   await captureScreen(page, 'report-form-draft');
 
   await goOffline(page);
