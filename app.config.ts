@@ -32,6 +32,7 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.USE_BIOMETRIC',
       'android.permission.USE_FINGERPRINT',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
     ],
   },
   plugins: [
@@ -47,6 +48,7 @@ const config: ExpoConfig = {
         microphonePermission: false,
       },
     ],
+    ['expo-localization', {supportsRTL: false}],
     ['expo-secure-store', {faceIDPermission: false, configureAndroidBackup: false}],
   ],
   extra: {apiUrl: process.env.API_URL, developmentPort: process.env.PORT ?? '3000'},

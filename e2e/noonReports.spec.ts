@@ -96,6 +96,16 @@ test('prefills 25 hours for a day on which the clocks went back', async ({page})
   await expect(findLabel(page, 'Hours steamed')).toHaveValue('25');
 });
 
+test('replaces a prefilled number with what is typed', async ({page}) => {
+  await openVesselWithReport(page);
+  await pressButton(page, 'Add noon report');
+
+  await findLabel(page, 'Hours steamed').click();
+  await page.keyboard.type('23');
+
+  await expect(findLabel(page, 'Hours steamed')).toHaveValue('23');
+});
+
 test('keeps typed hours when the report time changes', async ({page}) => {
   await openVesselWithReport(page);
   await pressButton(page, 'Add noon report');

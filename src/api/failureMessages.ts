@@ -1,3 +1,4 @@
+import {Keyboard} from 'react-native';
 import {toast} from 'sonner-native';
 
 import {type Failure, isApiError, type QueryError} from './failure';
@@ -84,5 +85,7 @@ export function describeFailure(error: QueryError): FailureText {
 
 export function showFailureToast(error: QueryError): void {
   const {title, message} = describeFailure(error);
+  // The keyboard would cover the toast.
+  Keyboard.dismiss();
   toast.error(title, {description: message});
 }

@@ -2,8 +2,10 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
+import {Platform} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {FullWindowOverlay} from 'react-native-screens';
 import {Toaster} from 'sonner-native';
 
 import {Icon} from './Icon';
@@ -14,10 +16,20 @@ import {createThemedStyles} from '../theme/useTheme';
 /** Clears the tab bar and a screen's main action. */
 const BOTTOM_OFFSET = 88;
 
+/** iOS needs an overlay to show a toast above a modal. The default one takes over VoiceOver. */
+function IosToastOverlay({children}: {children: ReactNode}): ReactElement {
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
+  );
+}
+
 export function AppToaster(): ReactElement {
   const styles = useStyles();
   return (
     <Toaster
+      ToasterOverlayWrapper={Platform.OS === 'ios' ? IosToastOverlay : undefined}
       position="bottom-center"
       offset={useSafeAreaInsets().bottom + BOTTOM_OFFSET}
       visibleToasts={1}

@@ -81,6 +81,6 @@ export function DataTable({
 }
 
 const styles = StyleSheet.create({
-  label: {flexGrow: 1, flexShrink: 1},
+  label: {flexGrow: 1},
   values: {marginLeft: 'auto', paddingLeft: 4},
 });

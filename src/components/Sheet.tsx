@@ -1,6 +1,7 @@
 import X from 'lucide-react-native/icons/x';
 import type {ReactElement, ReactNode} from 'react';
-import {KeyboardAvoidingView, Modal, Pressable, StyleSheet, View} from 'react-native';
+import {Modal, Pressable, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView} from 'react-native-keyboard-controller';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText} from './AppText';

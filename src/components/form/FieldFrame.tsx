@@ -19,7 +19,7 @@ export function FieldFrame({label, hint, error, ref, children}: FieldFrameProps)
       {label !== undefined && <Caption weight="medium">{label}</Caption>}
       {children}
       {error !== undefined && (
-        <Caption role="alert" aria-live="polite" color="danger">
+        <Caption role="alert" color="danger">
           {error}
         </Caption>
       )}

@@ -1,10 +1,12 @@
-import type {ReactElement, ReactNode, Ref} from 'react';
+import {type ReactElement, type ReactNode, useEffect, useState} from 'react';
 import {TextInput, type TextInputProps, View} from 'react-native';
 import {KeyboardController} from 'react-native-keyboard-controller';
 
 import {MIN_TOUCH_SIZE, radii} from '../../theme/metrics';
 import {fontFamilies, MAX_FONT_SCALE} from '../../theme/typography';
 import {createThemedStyles, useTheme} from '../../theme/useTheme';
+
+const SELECTION_HOLD_MS = 100;
 
 interface InputBoxProps {
   isFocused?: boolean;
@@ -23,7 +25,7 @@ export function InputBox({isFocused, hasError, children}: InputBoxProps): ReactE
 }
 
 /** The text input inside an `InputBox`. Its return key moves to the next field. */
-export function BoxInput({style, ...props}: TextInputProps & {ref?: Ref<TextInput>}): ReactElement {
+export function BoxInput({style, ...props}: TextInputProps): ReactElement {
   const styles = useStyles();
   const {colors} = useTheme();
   return (
@@ -35,6 +37,36 @@ export function BoxInput({style, ...props}: TextInputProps & {ref?: Ref<TextInpu
       onSubmitEditing={() => KeyboardController.setFocusTo('next')}
       {...props}
       style={[styles.input, !props.value && styles.empty, style]}
+    />
+  );
+}
+
+/**
+ * A `BoxInput` for a number, which typing replaces. `selectTextOnFocus` cannot do this: Android selects
+ * again when the input is resized while typing, and iOS ignores it for the keyboard's Next button.
+ */
+export function NumberInput({onFocus, onChangeText, ...props}: TextInputProps): ReactElement {
+  const [selection, setSelection] = useState<TextInputProps['selection']>();
+  useEffect(() => {
+    // The selection is controlled only briefly, so that the user can then move the cursor.
+    const timer = selection && setTimeout(() => setSelection(undefined), SELECTION_HOLD_MS);
+    return () => clearTimeout(timer);
+  }, [selection]);
+
+  return (
+    <BoxInput
+      inputMode="decimal"
+      autoComplete="off"
+      {...props}
+      selection={selection}
+      onFocus={event => {
+        setSelection(props.value ? {start: 0, end: props.value.length} : undefined);
+        onFocus?.(event);
+      }}
+      onChangeText={text => {
+        setSelection(undefined);
+        onChangeText?.(text);
+      }}
     />
   );
 }

@@ -1,8 +1,8 @@
-import {type ReactElement, useState} from 'react';
+import {type ComponentType, type ReactElement, useState} from 'react';
 import {StyleSheet, type TextInputProps} from 'react-native';
 
 import {FieldFrame} from './FieldFrame';
-import {BoxInput, InputBox} from './InputBox';
+import {BoxInput, InputBox, NumberInput} from './InputBox';
 import {type FieldProps, useField} from './useField';
 import {fontFamilies} from '../../theme/typography';
 import {Caption} from '../AppText';
@@ -11,14 +11,17 @@ interface TextFieldProps extends FieldProps, Omit<TextInputProps, 'value'> {
   unit?: string;
 }
 
-export function TextField(props: TextFieldProps): ReactElement {
+function InputField({
+  Input,
+  ...props
+}: TextFieldProps & {Input: ComponentType<TextInputProps>}): ReactElement {
   const {name, label, hint, unit, accessibilityLabel = label, onChangeText, ...inputProps} = props;
   const {value, setValue, error, frameRef} = useField<string>(name);
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FieldFrame ref={frameRef} label={label} hint={hint} error={error}>
       <InputBox isFocused={isFocused} hasError={error !== undefined}>
-        <BoxInput
+        <Input
           {...inputProps}
           aria-label={accessibilityLabel}
           value={value}
@@ -36,9 +39,13 @@ export function TextField(props: TextFieldProps): ReactElement {
   );
 }
 
+export function TextField(props: TextFieldProps): ReactElement {
+  return <InputField {...props} Input={BoxInput} />;
+}
+
 /** Its form value is the typed text. Convert it with `readNumberInput`. */
 export function NumberField(props: TextFieldProps): ReactElement {
-  return <TextField inputMode="decimal" autoComplete="off" selectTextOnFocus {...props} />;
+  return <InputField {...props} Input={NumberInput} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import {type RefObject, useContext, useEffect, useRef} from 'react';
 import {useController} from 'react-hook-form';
-import type {View} from 'react-native';
+import {AccessibilityInfo, type View} from 'react-native';
 
 import {ScrollToFieldContext} from './FormScrollView';
 
@@ -26,7 +26,14 @@ export function useField<Value>(name: string): Field<Value> {
   const frameRef = useRef<View>(null);
 
   useEffect(() => {
-    registerElement({focus: () => frameRef.current && scrollToField?.(frameRef.current)});
+    registerElement({
+      focus: () => {
+        AccessibilityInfo.announceForAccessibility('Not saved. Check the marked fields.');
+        if (frameRef.current) {
+          scrollToField?.(frameRef.current);
+        }
+      },
+    });
   }, [registerElement, scrollToField]);
 
   return {value, setValue: onChange, error: fieldState.error?.message, frameRef};

@@ -9,9 +9,8 @@ jest.mock('expo-print');
 jest.mock('expo-sharing', () => ({shareAsync: jest.fn()}));
 
 jest.mocked(printToFileAsync).mockImplementation(async options => {
-  const file = new File(Paths.cache, 'printed.pdf');
-  file.write(`PDF of ${options?.html}`);
-  return {uri: file.uri, numberOfPages: 1};
+  const base64 = Buffer.from(`PDF of ${options?.html}`).toString('base64');
+  return {uri: 'file:///printed.pdf', numberOfPages: 1, base64};
 });
 
 it('prints an A4 page with margins', async () => {
@@ -19,6 +18,7 @@ it('prints an A4 page with margins', async () => {
 
   expect(printToFileAsync).toHaveBeenLastCalledWith({
     html: 'text',
+    base64: true,
     width: 595,
     height: 842,
     margins: {top: 48, right: 48, bottom: 48, left: 48},

@@ -164,7 +164,7 @@ const styles = StyleSheet.create({
   row: {paddingVertical: 10},
   title: {minWidth: 0},
   chips: {marginTop: 6},
-  name: {flexGrow: 1, flexShrink: 1},
+  name: {flexGrow: 1},
   figures: {marginLeft: 'auto', maxWidth: '100%'},
   figure: {flexShrink: 1},
   rating: {minWidth: MIN_TOUCH_SIZE, alignItems: 'flex-end'},

@@ -58,9 +58,9 @@ export function SyncBanner(): ReactElement | null {
   }
   const {foreground, background} = toneColorNames[summary.tone];
   return (
-    <Row style={[styles.banner, {backgroundColor: colors[background]}]}>
+    <Row aria-live="polite" style={[styles.banner, {backgroundColor: colors[background]}]}>
       <Icon icon={summary.icon} size={16} color={foreground} />
-      <Caption isFlexible weight="medium" color={foreground} aria-live="polite">
+      <Caption isFlexible weight="medium" color={foreground}>
         {summary.text}
       </Caption>
       {hasItems && (

@@ -5,7 +5,7 @@ import {changeDegrees, type CoordinateValues} from './coordinateValues';
 import {AppText} from '../../../components/AppText';
 import {Touchable} from '../../../components/Touchable';
 import {FieldFrame} from '../../../components/form/FieldFrame';
-import {BoxInput, InputBox} from '../../../components/form/InputBox';
+import {NumberInput, InputBox} from '../../../components/form/InputBox';
 import {useField} from '../../../components/form/useField';
 import {MIN_TOUCH_SIZE} from '../../../theme/metrics';
 import {createThemedStyles} from '../../../theme/useTheme';
@@ -19,17 +19,15 @@ export function CoordinateField({axis}: {axis: Axis}): ReactElement {
   const {label, positive, negative} = AXES[axis];
   const hemisphere = value.isNegative ? negative : positive;
   const inputProps = {
-    inputMode: 'decimal',
-    selectTextOnFocus: true,
     onFocus: () => setIsFocused(true),
     onBlur: () => setIsFocused(false),
-  } as const;
+  };
 
   return (
     <FieldFrame ref={frameRef} label={label} error={error}>
       <InputBox isFocused={isFocused} hasError={error !== undefined}>
         <View style={styles.parts}>
-          <BoxInput
+          <NumberInput
             {...inputProps}
             aria-label={`${label} degrees`}
             placeholder="deg"
@@ -39,7 +37,7 @@ export function CoordinateField({axis}: {axis: Axis}): ReactElement {
           />
           <AppText color="textSecondary">°</AppText>
           <View style={styles.divider} />
-          <BoxInput
+          <NumberInput
             {...inputProps}
             aria-label={`${label} minutes`}
             placeholder="min"

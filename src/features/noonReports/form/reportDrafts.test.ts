@@ -1,7 +1,7 @@
 import {getDraftKey, readDraft} from './reportDrafts';
 import {buildReportInput} from './reportFormValues';
 import {MemoryStorage} from '../../../../dev/testing/MemoryStorage';
-import storedDraft from '../../../../dev/testing/fixtures/draft.v1.json';
+import storedDraft from '../../../../dev/testing/fixtures/draftVersion1.json';
 
 it('opens a draft of format version 1', async () => {
   const storage = new MemoryStorage();
