@@ -129,8 +129,8 @@ describe("a year's log", () => {
       departureTime: '2025-12-30T00:00:00Z',
       arrivalTime: '2026-01-05T00:00:00Z',
     });
-    await fleet.addReport({reportTime: '2025-12-31T06:00:00Z'});
-    splitReport = await fleet.addReport({reportTime: '2026-01-01T06:00:00Z'});
+    await fleet.addReport({reportTime: '2025-12-31T06:00:00Z', remarks: 'Calm'});
+    splitReport = await fleet.addReport({reportTime: '2026-01-01T06:00:00Z', remarks: 'Gale'});
     await fleet.addReport({reportTime: '2026-01-02T06:00:00Z'});
   });
 
@@ -140,6 +140,13 @@ describe("a year's log", () => {
     expect([entries.map(entry => entry.yearFraction), compliance.dcs.fuelTonnes]).toEqual([
       [1, 0.75],
       35,
+    ]);
+  });
+
+  it('has the remarks of whole and split reports', async () => {
+    expect((await fleet.getLog(2025)).entries.map(({report}) => report.remarks)).toEqual([
+      'Calm',
+      'Gale',
     ]);
   });
 

@@ -25,6 +25,7 @@ const timeArbitrary = fc
 
 const reportArbitrary = fc.record({
   reportTime: timeArbitrary,
+  remarks: fc.constantFrom(null, 'Gale'),
   status: fc.constantFrom(...REPORT_STATUSES),
   fuelConsumptions: fc
     .integer({min: 0, max: 40})

@@ -3,6 +3,7 @@ import {and, desc, eq, lt, sql} from 'drizzle-orm';
 
 import type {AuditEntry, AuditQuery} from './audit.schemas.ts';
 import type {Transaction} from '../database/database.service.ts';
+import {prepareQuery} from '../database/prepared-query.ts';
 import {auditEntries} from '../database/tables/company.tables.ts';
 import {vessels} from '../database/tables/vessel.tables.ts';
 import {selectUserName} from '../database/user-name.sql.ts';
@@ -24,10 +25,22 @@ const entrySelection = {
   changes: auditEntries.changes,
 };
 
+const queryEntryIds = prepareQuery(transaction =>
+  transaction
+    .select({id: auditEntries.id})
+    .from(auditEntries)
+    .where(
+      and(
+        eq(auditEntries.entityId, sql.placeholder('entityId')),
+        eq(auditEntries.entity, sql.placeholder('entity')),
+      ),
+    ),
+);
+
 @Injectable()
 export class AuditRepository {
-  async insertEntries(transaction: Transaction, rows: AuditRow[]): Promise<void> {
-    await transaction.insert(auditEntries).values(rows);
+  async insertEntry(transaction: Transaction, row: AuditRow): Promise<void> {
+    await transaction.insert(auditEntries).values(row);
   }
 
   listEntries(transaction: Transaction, query: AuditQuery): Promise<AuditEntry[]> {
@@ -58,10 +71,6 @@ export class AuditRepository {
     entity: AuditEntry['entity'],
     entityId: string,
   ): Promise<boolean> {
-    const rows = await transaction
-      .select({id: auditEntries.id})
-      .from(auditEntries)
-      .where(and(eq(auditEntries.entityId, entityId), eq(auditEntries.entity, entity)));
-    return rows.length > 0;
+    return (await queryEntryIds(transaction, {entity, entityId})).length > 0;
   }
 }

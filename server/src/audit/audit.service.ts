@@ -27,7 +27,7 @@ export class AuditService {
   async recordEvent(transaction: Transaction, author: Author, event: AuditEvent): Promise<void> {
     const row = buildAuditRow(author, event);
     if (row.action !== 'update' || row.changes.length > 0) {
-      await this.repository.insertEntries(transaction, [row]);
+      await this.repository.insertEntry(transaction, row);
     }
   }
 

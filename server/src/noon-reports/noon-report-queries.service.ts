@@ -1,10 +1,16 @@
 import {Injectable} from '@nestjs/common';
 
-import {NoonReportsRepository, type ReportRange} from './noon-reports.repository.ts';
+import {
+  NoonReportsRepository,
+  type ReportRange,
+  type StoredReport,
+} from './noon-reports.repository.ts';
 import type {NoonReport, NoonReportQuery} from './noon-reports.schemas.ts';
 import {MAX_YEAR, MIN_YEAR} from '../../../core/common/fieldSchemas.ts';
 import {getYearStartTime, isBefore} from '../../../core/common/time.ts';
 import {calculateCo2Tonnes} from '../../../core/factors/co2.ts';
+import type {EmissionFactor} from '../../../core/factors/factorSchemas.ts';
+import type {Finding} from '../../../core/noonReport/findingSchemas.ts';
 import {collectReportFindings} from '../../../core/noonReport/findings.ts';
 import type {NoonReportRecord} from '../../../core/noonReport/noonReportSchemas.ts';
 import {calculateYearFraction, getReportPeriod} from '../../../core/noonReport/reportPeriod.ts';
@@ -52,6 +58,15 @@ export class NoonReportQueriesService {
     return requireFirst((await this.readPage(transaction, range)).items, 'noon report', id);
   }
 
+  presentReport(report: StoredReport, findings: Finding[], factors: EmissionFactor[]): NoonReport {
+    return {
+      ...report,
+      co2Tonnes: calculateCo2Tonnes(report.fuelConsumptions, factors),
+      findings,
+      photoUrls: report.photoIds.map(photoId => this.media.getMediaUrl(photoId)),
+    };
+  }
+
   private async readPage(transaction: Transaction, range: ReportRange): Promise<Page<NoonReport>> {
     // The row after the page's last one is the report that its findings compare it with.
     const rows = await this.repository.listReports(transaction, {...range, limit: range.limit + 1});
@@ -73,12 +88,8 @@ export class NoonReportQueriesService {
       if (!voyage) {
         throw new RangeError(`voyages lacks voyage ${report.voyageId} of report ${report.id}`);
       }
-      return {
-        ...report,
-        co2Tonnes: calculateCo2Tonnes(report.fuelConsumptions, factors),
-        findings: collectReportFindings({report, previousReport: rows[index + 1], voyage}),
-        photoUrls: report.photoIds.map(photoId => this.media.getMediaUrl(photoId)),
-      };
+      const findings = collectReportFindings({report, previousReport: rows[index + 1], voyage});
+      return this.presentReport(report, findings, factors);
     });
     return {items, nextCursor: page.nextCursor};
   }

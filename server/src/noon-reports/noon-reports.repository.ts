@@ -4,7 +4,7 @@ import {and, desc, eq, sql} from 'drizzle-orm';
 import type {NoonReport} from './noon-reports.schemas.ts';
 import type {NoonReportRecord} from '../../../core/noonReport/noonReportSchemas.ts';
 import type {Author} from '../common/actor.ts';
-import {createNotFoundError} from '../common/api-error.ts';
+import {createNotFoundError, requireFirst} from '../common/api-error.ts';
 import {aliasFields, prepareBulkQuery} from '../database/bulk-query.ts';
 import type {Transaction} from '../database/database.service.ts';
 import {NOW} from '../database/tables/columns.ts';
@@ -26,14 +26,14 @@ export interface ReportRange {
   limit: number;
 }
 
-const storedReportSelection = aliasFields({
-  ...reportRecordSelection,
+const metadataSelection = {
   createdBy: noonReports.createdBy,
   createdByName: selectUserName(noonReports.createdBy),
   createdAt: noonReports.createdAt,
   updatedAt: noonReports.updatedAt,
   version: noonReports.version,
-});
+};
+const storedReportSelection = aliasFields({...reportRecordSelection, ...metadataSelection});
 
 const queryReport = prepareBulkQuery(transaction =>
   transaction
@@ -92,10 +92,14 @@ export class NoonReportsRepository {
     transaction: Transaction,
     author: Author,
     report: NoonReportRecord,
-  ): Promise<void> {
+  ): Promise<StoredReport> {
     const {companyId, userId} = author;
-    await transaction.insert(noonReports).values({...report, companyId, createdBy: userId});
+    const rows = await transaction
+      .insert(noonReports)
+      .values({...report, companyId, createdBy: userId})
+      .returning(metadataSelection);
     await insertFuelRows(transaction, companyId, report);
+    return {...report, ...requireFirst(rows, 'noon report', report.id)};
   }
 
   async updateReport(

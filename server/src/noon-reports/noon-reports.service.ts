@@ -1,23 +1,21 @@
 import {Injectable} from '@nestjs/common';
 
 import {buildReportEvent, flattenReport} from './noon-report-audit.ts';
+import {
+  assertCanEditReport,
+  assertKnownFuelTypes,
+  createBeforeDepartureError,
+} from './noon-report-checks.ts';
 import {NoonReportQueriesService} from './noon-report-queries.service.ts';
 import {NoonReportsRepository, type StoredReport} from './noon-reports.repository.ts';
 import type {NoonReport, NoonReportPatch} from './noon-reports.schemas.ts';
-import type {RuleCode} from '../../../core/common/fieldSchemas.ts';
-import {getCurrentTime} from '../../../core/common/time.ts';
+import type {Finding} from '../../../core/noonReport/findingSchemas.ts';
 import type {NoonReportRecord} from '../../../core/noonReport/noonReportSchemas.ts';
-import {getEditDeadline, getReportEditRefusal} from '../../../core/permissions/permissions.ts';
 import {findVoyageForReport} from '../../../core/voyage/voyageRules.ts';
 import {areFieldsEqual} from '../audit/audit-changes.ts';
 import {AuditService} from '../audit/audit.service.ts';
 import {assertCanReportForVessel, type CompanyActor} from '../common/actor.ts';
-import {
-  ApiError,
-  assertVersion,
-  createFieldError,
-  createPeriodLockedError,
-} from '../common/api-error.ts';
+import {assertVersion, createFieldError, createPeriodLockedError} from '../common/api-error.ts';
 import type {Creation} from '../common/idempotent-creation.ts';
 import {
   describeCreate,
@@ -26,9 +24,7 @@ import {
   type RecordWrite,
 } from '../common/record-write.ts';
 import {DatabaseService, type Transaction} from '../database/database.service.ts';
-import {FUEL_LIST_NAMES} from '../database/tables/log.tables.ts';
 import {FactorsRepository} from '../reference-tables/factors.repository.ts';
-import {assertKnownFuelType} from '../reference-tables/known-fuel-type.ts';
 import {
   filterLockedYears,
   VesselYearsService,
@@ -36,34 +32,6 @@ import {
 } from '../vessel-years/vessel-years.service.ts';
 import {VoyageLogRepository} from '../vessel-years/voyage-log.repository.ts';
 import {VoyagesRepository} from '../voyages/voyages.repository.ts';
-
-function assertCanEditReport(
-  actor: CompanyActor,
-  vessel: WritableVessel,
-  report: StoredReport,
-  newReportTime?: string,
-): void {
-  const lockedYears = filterLockedYears(vessel, [report.reportTime, newReportTime]);
-  const context = {isPeriodLocked: lockedYears.length > 0, currentTime: getCurrentTime()};
-  const refusal = getReportEditRefusal(actor, report, context);
-  if (refusal === 'period_locked') {
-    throw createPeriodLockedError(lockedYears);
-  }
-  if (refusal === 'window_expired') {
-    throw new ApiError(
-      'edit_window_expired',
-      `the edit window ended at ${getEditDeadline(report)}`,
-    );
-  }
-  if (refusal) {
-    throw new ApiError('forbidden', `user ${actor.userId} cannot edit the report: ${refusal}`);
-  }
-}
-
-function createBeforeDepartureError(reportTime: string): ApiError {
-  const message = `reportTime ${reportTime} must be after the voyage's departure`;
-  return createFieldError('reportTime', 'before_departure' satisfies RuleCode, message);
-}
 
 @Injectable()
 export class NoonReportsService {
@@ -92,10 +60,12 @@ export class NoonReportsService {
         throw createPeriodLockedError(lockedYears);
       }
       await this.assertAfterSentVoyage(transaction, input);
-      const report = await this.resolveReferences(transaction, input);
-      await this.repository.insertReport(transaction, actor, report);
-      await this.completeWrite(transaction, actor, vessel, describeCreate(report));
-      return {entity: await this.queries.readReport(transaction, report), isNew: true};
+      const report = await this.assignVoyage(transaction, input);
+      const factors = await this.factors.listCurrentFactors(transaction);
+      assertKnownFuelTypes(report, factors);
+      const created = await this.repository.insertReport(transaction, actor, report);
+      const findings = await this.completeWrite(transaction, actor, vessel, describeCreate(report));
+      return {entity: this.queries.presentReport(created, findings, factors), isNew: true};
     });
   }
 
@@ -111,7 +81,8 @@ export class NoonReportsService {
         if (changes.voyageId) {
           await this.assertAfterSentVoyage(transaction, input);
         }
-        const report = await this.resolveReferences(transaction, input);
+        const report = await this.assignVoyage(transaction, input);
+        assertKnownFuelTypes(report, await this.factors.listCurrentFactors(transaction));
         await this.repository.updateReport(transaction, actor.companyId, stored, report);
         await this.completeWrite(transaction, actor, vessel, describeUpdate(stored, report));
       } else if (changes.voyageId && version === stored.version) {
@@ -156,17 +127,11 @@ export class NoonReportsService {
     }
   }
 
-  /** Checks the fuel types, and returns `report` with the voyage that its time belongs to. */
-  private async resolveReferences(
+  /** Returns `report` with the voyage that its time belongs to. */
+  private async assignVoyage(
     transaction: Transaction,
     report: NoonReportRecord,
   ): Promise<NoonReportRecord> {
-    const factors = await this.factors.listCurrentFactors(transaction);
-    for (const listName of FUEL_LIST_NAMES) {
-      report[listName].forEach(({fuelType}, index) =>
-        assertKnownFuelType(factors, fuelType, `${listName}.${index}.fuelType`),
-      );
-    }
     const {vesselId, reportTime} = report;
     const voyages = await this.voyageLog.listVoyagesWithContext(
       transaction,
@@ -181,14 +146,22 @@ export class NoonReportsService {
     return {...report, voyageId: voyage.id};
   }
 
+  /** Updates the totals and the audit log, and returns the written report's findings. */
   private async completeWrite(
     transaction: Transaction,
     actor: CompanyActor,
     vessel: WritableVessel,
     write: RecordWrite<NoonReportRecord>,
-  ): Promise<void> {
+  ): Promise<Finding[]> {
     const reportTimes = [write.before, write.after].flatMap(report => report?.reportTime ?? []);
-    await this.vesselYears.recalculateAfterReportWrite(transaction, vessel, reportTimes);
+    const years = await this.vesselYears.recalculateAfterReportWrite(
+      transaction,
+      vessel,
+      reportTimes,
+    );
     await this.audit.recordEvent(transaction, actor, buildReportEvent(vessel, write));
+    return years
+      .flatMap(totals => totals.findings)
+      .filter(finding => finding.noonReportId === write.record.id);
   }
 }

@@ -38,10 +38,17 @@ export const isInReportRange = and(
 
 const queryReports = prepareBulkQuery(transaction =>
   transaction
-    .select(aliasFields(reportRecordSelection))
+    .select(aliasFields({...reportRecordSelection, remarks: sql<string | null>`null`}))
     .from(noonReports)
     .where(isInReportRange)
     .orderBy(desc(reportTime)),
+);
+
+const queryRemarks = prepareBulkQuery(transaction =>
+  transaction
+    .select(aliasFields({id: noonReports.id, remarks: noonReports.remarks}))
+    .from(noonReports)
+    .where(sql`${noonReports.id} = any(${sql.placeholder('ids')})`),
 );
 
 type FuelTable = typeof fuelConsumptions | typeof remainingOnBoard | typeof bunkerings;
@@ -103,8 +110,11 @@ const queryNextReportTime = prepareQuery(transaction =>
 /** Reads a vessel's reports as the calculations need them. */
 @Injectable()
 export class ReportLogRepository {
-  /** Returns the reports from `startTime` to `endTime`, and the last report before them. */
-  async listReports(
+  /**
+   * Returns the reports from `startTime` to `endTime`, and the last report before them. Without their
+   * remarks, they are read from indexes alone.
+   */
+  async listReportsWithoutRemarks(
     transaction: Transaction,
     vesselId: string,
     startTime: string,
@@ -149,6 +159,18 @@ export class ReportLogRepository {
       reportsByTimeMs.get(timeMs)?.bunkerings.push({fuelType, tonnes});
     }
     return reports;
+  }
+
+  /** Sets the stored remarks on `reports`, in place. */
+  async attachRemarks(
+    transaction: Transaction,
+    reports: readonly NoonReportRecord[],
+  ): Promise<void> {
+    const rows = await queryRemarks(transaction, {ids: reports.map(report => report.id)});
+    const remarksById = new Map(rows.map(({id, remarks}) => [id, remarks]));
+    for (const report of reports) {
+      report.remarks = remarksById.get(report.id) ?? null;
+    }
   }
 
   async findPreviousReportTime(

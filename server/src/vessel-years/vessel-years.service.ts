@@ -50,17 +50,9 @@ export class VesselYearsService {
   }
 
   async loadYearLog(transaction: Transaction, vesselId: string, year: number): Promise<VesselLog> {
-    const startTime = addHours(getYearStartTime(year), -MAX_REPORT_INTERVAL_HOURS);
-    const endTime = addHours(getYearStartTime(year + 1), MAX_REPORT_INTERVAL_HOURS);
-    return {
-      reports: await this.reportLog.listReports(transaction, vesselId, startTime, endTime),
-      voyages: await this.voyageLog.listVoyagesWithContext(
-        transaction,
-        vesselId,
-        startTime,
-        endTime,
-      ),
-    };
+    const log = await this.loadYearLogWithoutRemarks(transaction, vesselId, year);
+    await this.reportLog.attachRemarks(transaction, log.reports);
+    return log;
   }
 
   /** Returns the stored totals of every year in which a report of `voyages` can count. */
@@ -91,7 +83,7 @@ export class VesselYearsService {
     transaction: Transaction,
     vessel: WritableVessel,
     reportTimes: string[],
-  ): Promise<void> {
+  ): Promise<VesselYearTotals[]> {
     const affectedTimes: string[] = [];
     for (const time of new Set(reportTimes)) {
       // The next report is checked against this one, however much later it is.
@@ -102,7 +94,7 @@ export class VesselYearsService {
         nextTime ?? time,
       );
     }
-    await this.recalculateYears(transaction, vessel, affectedTimes.map(getUtcYear));
+    return this.recalculateYears(transaction, vessel, affectedTimes.map(getUtcYear));
   }
 
   /** `affectedVoyages` are the written voyage and those whose ETS scope can depend on it. */
@@ -120,12 +112,14 @@ export class VesselYearsService {
     transaction: Transaction,
     vessel: WritableVessel,
     years: number[],
-  ): Promise<void> {
+  ): Promise<VesselYearTotals[]> {
+    const totalsOfYears = [];
     for (const year of new Set(years)) {
-      const totals = aggregateVesselYear(
-        await this.loadYearLog(transaction, vessel.id, year),
-        year,
-      );
+      const log = await this.loadYearLogWithoutRemarks(transaction, vessel.id, year);
+      const totals = aggregateVesselYear(log, year);
+      // The totals hold a split report whole.
+      const splitReports = totals.yearEndSplits.map(split => split.report);
+      await this.reportLog.attachRemarks(transaction, splitReports);
       await this.repository.saveTotals(transaction, vessel, totals);
       const lock =
         vessel.lockedYears.includes(year) &&
@@ -134,7 +128,9 @@ export class VesselYearsService {
         const hasChanged = hasChangedSinceLock(lock.snapshot, totals);
         await this.locks.setHasChangedSinceLock(transaction, vessel.id, year, hasChanged);
       }
+      totalsOfYears.push(totals);
     }
+    return totalsOfYears;
   }
 
   /** Recalculates the totals that another format version stored, and returns their number. */
@@ -147,5 +143,28 @@ export class VesselYearsService {
       });
     }
     return outdatedYears.length;
+  }
+
+  private async loadYearLogWithoutRemarks(
+    transaction: Transaction,
+    vesselId: string,
+    year: number,
+  ): Promise<VesselLog> {
+    const startTime = addHours(getYearStartTime(year), -MAX_REPORT_INTERVAL_HOURS);
+    const endTime = addHours(getYearStartTime(year + 1), MAX_REPORT_INTERVAL_HOURS);
+    return {
+      reports: await this.reportLog.listReportsWithoutRemarks(
+        transaction,
+        vesselId,
+        startTime,
+        endTime,
+      ),
+      voyages: await this.voyageLog.listVoyagesWithContext(
+        transaction,
+        vesselId,
+        startTime,
+        endTime,
+      ),
+    };
   }
 }

@@ -27,7 +27,17 @@ export const figureSourceSelection = {
   lockedFigures: periodLocks.figures,
 };
 
-export const VESSEL_ORDER = [sql`lower(${vessels.name})`, vessels.imoNumber];
+const {compare: compareNames} = new Intl.Collator('en', {numeric: true});
+
+/** Without a sort in SQL, the first rows are decoded while PostgreSQL produces the others. */
+export function sortByVesselName<Row extends {name: string; imoNumber: string}>(
+  rows: Row[],
+): Row[] {
+  return rows.sort(
+    (left, right) =>
+      compareNames(left.name, right.name) || compareNames(left.imoNumber, right.imoNumber),
+  );
+}
 
 /** Joins a vessel to its row of `table` for the placeholder `year`. */
 export function matchVesselYear(table: typeof vesselYears | typeof periodLocks): SQL | undefined {
@@ -41,8 +51,7 @@ function prepareFleetYearQuery(filter?: SQL): PreparedQuery<FleetYearRow[]> {
       .from(vessels)
       .leftJoin(vesselYears, matchVesselYear(vesselYears))
       .leftJoin(periodLocks, matchVesselYear(periodLocks))
-      .where(filter)
-      .orderBy(...VESSEL_ORDER),
+      .where(filter),
   );
 }
 
@@ -73,7 +82,8 @@ export class YearFiguresRepository {
     year: number,
     vesselId?: string,
   ): Promise<FleetYearRow[]> {
-    return (vesselId ? queryVesselYear : queryFleetYear)(transaction, {year, vesselId});
+    const runQuery = vesselId ? queryVesselYear : queryFleetYear;
+    return runQuery(transaction, {year, vesselId}).then(sortByVesselName);
   }
 
   listEarlierYears(

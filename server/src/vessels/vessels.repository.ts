@@ -11,7 +11,7 @@ import {voyageRouteSelection} from '../vessel-years/voyage-log.repository.ts';
 import {
   figureSourceSelection,
   matchVesselYear,
-  VESSEL_ORDER,
+  sortByVesselName,
 } from '../vessel-years/year-figures.repository.ts';
 
 const {companyId, ...vesselColumns} = getTableColumns(vessels);
@@ -50,8 +50,7 @@ function prepareOverviewQuery(filter?: SQL): PreparedQuery<VesselOverview[]> {
       .leftJoinLateral(latestReport, sql`true`)
       .leftJoin(vesselYears, matchVesselYear(vesselYears))
       .leftJoin(periodLocks, matchVesselYear(periodLocks))
-      .where(filter)
-      .orderBy(...VESSEL_ORDER),
+      .where(filter),
   );
 }
 
@@ -66,7 +65,8 @@ export class VesselsRepository {
     year: number,
     vesselId?: string,
   ): Promise<VesselOverview[]> {
-    return (vesselId ? queryOverview : queryOverviews)(transaction, {year, vesselId});
+    const runQuery = vesselId ? queryOverview : queryOverviews;
+    return runQuery(transaction, {year, vesselId}).then(sortByVesselName);
   }
 
   async insertVessel(transaction: Transaction, vessel: typeof vessels.$inferInsert): Promise<void> {
