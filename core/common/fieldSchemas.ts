@@ -102,22 +102,26 @@ export const countryCodeSchema = z
 /** A time that the server or a calculation produces. */
 export const timeSchema = z.iso.datetime();
 
-/** The time of an event that has happened, normalized to UTC. */
-export const eventTimeSchema = z.iso
-  .datetime({offset: true, abort: true})
-  .overwrite(time => new Date(time).toISOString())
-  .superRefine((time, context) => {
-    if (getUtcYear(time) < MIN_YEAR) {
-      context.addIssue(
-        createRuleIssue('time_too_early', `time must be in ${MIN_YEAR} or later, received ${time}`),
-      );
-    }
-    if (calculateElapsedHours(getCurrentTime(), time) > MAX_FUTURE_HOURS) {
-      context.addIssue(
-        createRuleIssue(
-          'time_in_future',
-          `time must be at most ${MAX_FUTURE_HOURS} h in the future, received ${time}`,
-        ),
-      );
-    }
-  });
+/** An ISO 8601 time with an offset and optional seconds, normalized to UTC. */
+export const inputTimeSchema = z
+  .string()
+  .overwrite(time => time.replace(/T\d\d:\d\d(?=[Z+-])/, '$&:00'))
+  .check(z.iso.datetime({offset: true, abort: true}))
+  .overwrite(time => new Date(time).toISOString());
+
+/** The time of an event that has happened. */
+export const eventTimeSchema = inputTimeSchema.superRefine((time, context) => {
+  if (getUtcYear(time) < MIN_YEAR) {
+    context.addIssue(
+      createRuleIssue('time_too_early', `time must be in ${MIN_YEAR} or later, received ${time}`),
+    );
+  }
+  if (calculateElapsedHours(getCurrentTime(), time) > MAX_FUTURE_HOURS) {
+    context.addIssue(
+      createRuleIssue(
+        'time_in_future',
+        `time must be at most ${MAX_FUTURE_HOURS} h in the future, received ${time}`,
+      ),
+    );
+  }
+});

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {createTextSchema, idSchema, yearSchema} from '../common/fieldSchemas.ts';
+import {getCurrentTime, getUtcYear} from '../common/time.ts';
 
 export const lockInputSchema = z
   .object({
@@ -13,6 +14,11 @@ export const lockInputSchema = z
     path: ['reason'],
     message: 'reason is required when isLocked is false',
     params: {code: 'too_small'},
+  })
+  .refine(({isLocked, year}) => !isLocked || year <= getUtcYear(getCurrentTime()), {
+    path: ['year'],
+    message: 'year must have begun when isLocked is true',
+    params: {code: 'time_in_future'},
   })
   .meta({id: 'LockInput'});
 

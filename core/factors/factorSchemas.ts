@@ -36,3 +36,13 @@ export const emissionFactorSchema = z.object({
 
 export type FactorInput = z.infer<typeof factorInputSchema>;
 export type EmissionFactor = z.infer<typeof emissionFactorSchema>;
+
+type NamedFuel = Pick<FactorInput, 'fuelType' | 'name'>;
+
+/** Returns whether another fuel of `factors` has the name of `fuel`, in any letter case. */
+export function isFuelNameTaken(factors: readonly NamedFuel[], fuel: NamedFuel): boolean {
+  return factors.some(
+    ({fuelType, name}) =>
+      fuelType !== fuel.fuelType && name.toLowerCase() === fuel.name.toLowerCase(),
+  );
+}

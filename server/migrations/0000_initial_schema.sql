@@ -76,7 +76,7 @@ ALTER TABLE "invites" ENABLE ROW LEVEL SECURITY;--> statement-breakpoint
 CREATE TABLE "media" (
 	"company_id" uuid NOT NULL,
 	"id" uuid NOT NULL,
-	"file_path" text NOT NULL,
+	"file_path" text,
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp(3) with time zone DEFAULT now() NOT NULL,
 	CONSTRAINT "media_pkey" PRIMARY KEY("company_id","id")
@@ -222,8 +222,12 @@ CREATE TABLE "period_locks" (
 	"has_changed_since_lock" boolean DEFAULT false NOT NULL,
 	"fuel_types" text[] NOT NULL,
 	"format_version" integer NOT NULL,
+	"vessel_name" text NOT NULL,
+	"imo_number" text NOT NULL,
+	"ship_type" "ship_type" NOT NULL,
 	"figures" json NOT NULL,
 	"snapshot" json NOT NULL,
+	"voyages" json NOT NULL,
 	CONSTRAINT "period_locks_pkey" PRIMARY KEY("company_id","vessel_id","year")
 );
 --> statement-breakpoint
@@ -280,7 +284,7 @@ ALTER TABLE "bunkerings" ADD CONSTRAINT "noon_report_fkey" FOREIGN KEY ("company
 ALTER TABLE "fuel_consumptions" ADD CONSTRAINT "noon_report_fkey" FOREIGN KEY ("company_id","vessel_id","report_time") REFERENCES "public"."noon_reports"("company_id","vessel_id","report_time") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "noon_reports" ADD CONSTRAINT "voyage_fkey" FOREIGN KEY ("voyage_id","vessel_id","company_id") REFERENCES "public"."voyages"("id","vessel_id","company_id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "remaining_on_board" ADD CONSTRAINT "noon_report_fkey" FOREIGN KEY ("company_id","vessel_id","report_time") REFERENCES "public"."noon_reports"("company_id","vessel_id","report_time") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
-ALTER TABLE "voyages" ADD CONSTRAINT "vessel_fkey" FOREIGN KEY ("company_id","vessel_id") REFERENCES "public"."vessels"("company_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "voyages" ADD CONSTRAINT "vessel_fkey" FOREIGN KEY ("company_id","vessel_id") REFERENCES "public"."vessels"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "cii_references" ADD CONSTRAINT "cii_references_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "emission_factors" ADD CONSTRAINT "emission_factors_company_id_companies_id_fk" FOREIGN KEY ("company_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "period_locks" ADD CONSTRAINT "vessel_fkey" FOREIGN KEY ("company_id","vessel_id") REFERENCES "public"."vessels"("company_id","id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

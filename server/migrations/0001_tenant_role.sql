@@ -23,9 +23,9 @@ GRANT SELECT, INSERT, UPDATE, DELETE
     bunkerings, vessel_years, period_locks
   TO noonmark_tenant;
 --> statement-breakpoint
-GRANT SELECT, INSERT, UPDATE ON companies, members TO noonmark_tenant;
+GRANT SELECT, INSERT, UPDATE ON companies, members, media TO noonmark_tenant;
 --> statement-breakpoint
 -- Append-only tables.
-GRANT SELECT, INSERT ON audit_entries, emission_factors, cii_references, media TO noonmark_tenant;
+GRANT SELECT, INSERT ON audit_entries, emission_factors, cii_references TO noonmark_tenant;
 --> statement-breakpoint
 GRANT SELECT (id, email, display_name, rank) ON users TO noonmark_tenant;

@@ -3,9 +3,19 @@ import {beforeEach, describe, expect, it} from 'vitest';
 import {expectError, expectFieldError} from './support/assertions.ts';
 import {createFleetAtSea, getBody} from './support/fleet.ts';
 import {BASE_ENVIRONMENT, queryDatabase, useTestServer} from './support/test-server.ts';
-import {PASSWORD, refreshSession, signIn, signUp, submitForm} from './support/users.ts';
+import {
+  exchangeCode,
+  getAuthorizationCode,
+  PASSWORD,
+  refreshSession,
+  signIn,
+  signUp,
+  submitForm,
+} from './support/users.ts';
 import {AccountsService} from '../src/accounts/accounts.service.ts';
 import {runInCommandContext} from '../src/commands/command-context.ts';
+import {CompaniesService} from '../src/companies/companies.service.ts';
+import {SessionsService} from '../src/sessions/sessions.service.ts';
 
 const NEW_PASSWORD = 'another long password';
 const server = useTestServer();
@@ -54,6 +64,36 @@ describe('a password change', () => {
 
   it('needs the current password', async () => {
     await expectFieldError(changePassword('incorrect'), 'currentPassword', 'wrong_password');
+  });
+
+  it('voids a sign-in that had already verified the old password', async () => {
+    const credential = await server.app
+      .get(AccountsService)
+      .verifyCredentials({email: officer.email, password: PASSWORD});
+    await changePassword(PASSWORD).expect(204);
+
+    const code = server.app
+      .get(SessionsService)
+      .createAuthorizationCode(credential, 'noonmark://auth', 'challenge');
+
+    await expect(code).rejects.toMatchObject({body: {fieldErrors: [{code: 'wrong_password'}]}});
+  });
+
+  it('voids an authorization code of the old password', async () => {
+    const redirect = await submitForm(server, 'sign-in', {
+      email: officer.email,
+      password: PASSWORD,
+    });
+
+    await changePassword(PASSWORD).expect(204);
+
+    await exchangeCode(server, getAuthorizationCode(redirect)).expect(400);
+  });
+
+  it('is accepted once when two use the same old password', async () => {
+    const responses = await Promise.all([changePassword(PASSWORD), changePassword(PASSWORD)]);
+
+    expect(responses.map(response => response.status).sort()).toEqual([204, 400]);
   });
 
   it('ends only the other sessions', async () => {
@@ -162,7 +202,30 @@ describe('account deletion', () => {
     expect((await signUp(server, {email: officer.email})).userId).not.toBe(officer.userId);
   });
 
-  it('is refused for the last admin', async () => {
+  it('fails a company creation that was already authenticated', async () => {
+    await officer.delete('/me').expect(204);
+
+    const profile = server.app.get(CompaniesService).createCompany(officer, {name: 'Late'});
+
+    await expect(profile).rejects.toMatchObject({body: {code: 'unauthenticated'}});
+  });
+
+  const deleteVessel = () => fleet.admin.delete(`/vessels/${fleet.vesselId}`).expect(204);
+  const deleteOfficer = () => officer.delete('/me').expect(204);
+
+  it.each([
+    ['another member', deleteVessel],
+    ['a vessel', deleteOfficer],
+  ])('is refused for the last admin of a company with %s', async (_name, deleteOtherRecord) => {
+    await deleteOtherRecord();
+
     await expectError(fleet.admin.delete('/me'), 409, 'last_admin');
+  });
+
+  it('works for the only member of a company without vessels', async () => {
+    await deleteVessel();
+    await deleteOfficer();
+
+    await fleet.admin.delete('/me').expect(204);
   });
 });

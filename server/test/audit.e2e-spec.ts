@@ -78,6 +78,15 @@ it('keeps the name of a deleted vessel', async () => {
   });
 });
 
+it('records the voyages that are deleted with a vessel', async () => {
+  await admin.delete(`/vessels/${fleet.vesselId}`).expect(204);
+
+  expect(await fleet.listAudit({entityId: fleet.voyage.id})).toMatchObject([
+    {action: 'delete'},
+    {action: 'create'},
+  ]);
+});
+
 it('records an unlock with its reason', async () => {
   await fleet.lockYear(2025);
   await fleet.unlockYear(2025);

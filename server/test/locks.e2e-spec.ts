@@ -78,6 +78,15 @@ describe('a locked year', () => {
       "an edit of the vessel's tonnage",
       () => admin.patch(`/vessels/${fleet.vesselId}`, {grossTonnage: 4000, deadweightTonnes: 5000}),
     ],
+    [
+      "an edit of the vessel's identity",
+      () =>
+        admin.patch(`/vessels/${fleet.vesselId}`, {
+          name: 'Renamed',
+          imoNumber: '9456783',
+          shipType: 'tanker',
+        }),
+    ],
     ['a new CII table', () => admin.put('/cii-reference', {rows: []})],
     ['a new name of a used fuel', () => putHfoFactor({name: 'Heavy fuel oil'})],
     [
@@ -107,6 +116,12 @@ describe('a locked year', () => {
     expect((await fleet.getFleetReport(2025)).vessels).toMatchObject([
       {hasChangedSinceLock: true, co2Tonnes: 62.28},
     ]);
+  });
+
+  it('keeps the voyages of its log after a diversion', async () => {
+    await patchVoyage({arrivalPort: PORTS.hamburg}).expect(200);
+
+    expect((await fleet.getLog(2025)).voyages).toMatchObject([{arrivalPort: PORTS.houston}]);
   });
 
   it('is no longer marked when the change is undone', async () => {
@@ -151,6 +166,26 @@ describe('a locked year', () => {
 
     await expectFieldError(request, 'reason', 'too_small');
   });
+});
+
+it("refuses an earlier year's voyage delete that would move a locked report", async () => {
+  await fleet.addVoyage({departureTime: '2024-11-01T00:00Z', arrivalTime: '2024-11-20T00:00Z'});
+  const {id} = await fleet.addVoyage({
+    departureTime: '2024-12-01T00:00Z',
+    arrivalTime: '2024-12-30T00:00Z',
+  });
+  await fleet.addReport({voyageId: id, reportTime: '2025-01-03T12:00Z', status: 'at_berth'});
+  await fleet.lockYear(2025);
+
+  await expectError(admin.delete(`/voyages/${id}`), 423, 'period_locked', {lockedYears: [2025]});
+});
+
+it('refuses to lock a year that has not begun', async () => {
+  await expectFieldError(
+    admin.put('/locks', {vesselId: fleet.vesselId, year: 2100, isLocked: true}),
+    'year',
+    'time_in_future',
+  );
 });
 
 describe('a lock in a race', () => {

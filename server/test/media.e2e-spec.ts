@@ -60,6 +60,32 @@ it("refuses another user's id", async () => {
   await expectError(uploadPhoto(await fleet.addMember('officer'), id), 409, 'id_conflict');
 });
 
+it.each([
+  ['report', photoId => fleet.addReport({reportTime: '2025-12-02T12:00:00Z', photoIds: [photoId]})],
+  ['vessel', photoId => admin.patch(`/vessels/${fleet.vesselId}`, {photoId}).expect(200)],
+])("refuses an officer the id that another user's %s declares", async (_name, declarePhoto) => {
+  const photoId = randomUUID();
+  await declarePhoto(photoId);
+
+  await expectError(uploadPhoto(await fleet.addMember('officer'), photoId), 403, 'forbidden');
+});
+
+it('accepts a declared photo from an officer who has since left the vessel', async () => {
+  const photoId = randomUUID();
+  const officer = await fleet.addMember('officer');
+  await fleet.addReport({reportTime: '2025-12-03T12:00:00Z', photoIds: [photoId]}, officer);
+  await admin.patch(`/members/${officer.userId}`, {vesselIds: []}).expect(200);
+
+  await uploadPhoto(officer, photoId).expect(201);
+});
+
+it('answers not_found for a photo that is declared and not yet uploaded', async () => {
+  const photoId = randomUUID();
+  await fleet.addReport({reportTime: '2025-12-04T12:00:00Z', photoIds: [photoId]});
+
+  await expectError(admin.get(`/media/${photoId}`), 404, 'not_found');
+});
+
 it("accepts a declared photo after its report's year is locked", async () => {
   const photoId = randomUUID();
   await fleet.addReport({photoIds: [photoId]});

@@ -46,6 +46,21 @@ describe('an invite', () => {
     expect(await getBody(admin.get('/invites'))).toEqual([invite]);
   });
 
+  it('can be redeemed again by its user after a lost response', async () => {
+    const [user, invite] = await Promise.all([signUp(server), fleet.createInvite('viewer')]);
+    const profile = await getBody(user.post('/invites/redeem', invite));
+
+    await user.post('/invites/redeem', invite).expect(200, profile);
+  });
+
+  it('does not admit its user again after removal', async () => {
+    const [user, invite] = await Promise.all([signUp(server), fleet.createInvite('viewer')]);
+    await user.post('/invites/redeem', invite).expect(200);
+    await admin.delete(`/members/${user.userId}`).expect(204);
+
+    await expectError(user.post('/invites/redeem', invite), 400, 'invite_invalid');
+  });
+
   it('is not listed after its use', async () => {
     await fleet.addMember('viewer');
 

@@ -104,6 +104,13 @@ describe('creating a report', () => {
     await expectFieldError(fleet.postReport(fields), path, code);
   });
 
+  it('assigns it by time when the voyage that it names was deleted', async () => {
+    const {id: voyageId} = await addNextVoyage();
+    await fleet.admin.delete(`/voyages/${voyageId}`).expect(204);
+
+    expect((await fleet.addReport({voyageId})).voyageId).toBe(fleet.voyage.id);
+  });
+
   it("refuses another vessel's voyage", async () => {
     const otherVessel = await addVessel(fleet.admin, {imoNumber: '9456783'});
 

@@ -92,6 +92,12 @@ describe('emission factors', () => {
     ]);
   });
 
+  it("refuse another fuel's name in any letter case", async () => {
+    const factors = [{fuelType: 'B30', name: 'METHANOL', co2Factor: 2.2}];
+
+    await expectFieldError(admin.put('/factors', {factors}), 'factors.0.name', 'duplicate_entry');
+  });
+
   it('are limited to 100 fuels in all', async () => {
     const factors = Array.from({length: 92}, (_, index) => ({
       fuelType: `F${index}`,

@@ -82,6 +82,10 @@ describe('the sign-in pages', () => {
     expect((await signIn(server, ` ${user.email.toUpperCase()} `)).userId).toBe(user.userId);
   });
 
+  it.each(['r&d@example.com', 'kari@example.xn--p1ai'])('accept the email %s', async email => {
+    expect((await signUp(server, {email})).email).toBe(email);
+  });
+
   it('accept a password with decomposed accents', async () => {
     const user = await signUp(server, {password: 'blåbærsyltetøy'.normalize('NFC')});
 

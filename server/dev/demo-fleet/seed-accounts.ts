@@ -16,7 +16,7 @@ async function seedUser(
   {rank, ...form}: Person,
 ): Promise<SessionUser> {
   const accounts = app.get(AccountsService);
-  const userId = await accounts.createAccount(form);
+  const {userId} = await accounts.createAccount(form);
   const user = {...form, userId, rank, sessionId: '', membership: null};
   await accounts.updateProfile(user, {rank});
   return user;

@@ -1,6 +1,8 @@
 import {Injectable} from '@nestjs/common';
 import {and, eq, gt, ne} from 'drizzle-orm';
 
+import type {Credential} from './passwords.ts';
+import {runAccountTransaction} from '../database/account-transaction.ts';
 import {DatabaseService, type Transaction} from '../database/database.service.ts';
 import {authorizationCodes, sessions, users} from '../database/tables/account.tables.ts';
 import {NOW} from '../database/tables/columns.ts';
@@ -47,9 +49,18 @@ export class AccountsRepository {
     );
   }
 
-  changePassword(userId: string, passwordHash: string, sessionId: string): Promise<void> {
-    return this.database.runUnrestricted(database =>
-      database.transaction(() => replacePassword(database, userId, passwordHash, sessionId)),
+  /** Returns false, and changes nothing, if `credential` is void. */
+  changePassword(credential: Credential, newHash: string, sessionId: string): Promise<boolean> {
+    return runAccountTransaction(
+      this.database,
+      credential.userId,
+      async (transaction, storedHash) => {
+        const isValid = storedHash === credential.passwordHash;
+        if (isValid) {
+          await replacePassword(transaction, credential.userId, newHash, sessionId);
+        }
+        return isValid;
+      },
     );
   }
 
@@ -60,15 +71,13 @@ export class AccountsRepository {
       eq(resetCodes.codeHash, codeHash),
       gt(resetCodes.expiresAt, NOW),
     );
-    return this.database.runUnrestricted(database =>
-      database.transaction(async () => {
-        const [code] = await database.delete(resetCodes).where(isValidCode).returning();
-        if (code) {
-          await replacePassword(database, userId, passwordHash);
-        }
-        return code !== undefined;
-      }),
-    );
+    return runAccountTransaction(this.database, userId, async transaction => {
+      const [code] = await transaction.delete(resetCodes).where(isValidCode).returning();
+      if (code) {
+        await replacePassword(transaction, userId, passwordHash);
+      }
+      return code !== undefined;
+    });
   }
 
   async deleteUser(userId: string): Promise<void> {

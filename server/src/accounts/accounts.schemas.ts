@@ -32,7 +32,12 @@ export const profilePatchSchema = profileInputSchema.partial().meta({id: 'Profil
 
 export const passwordChangeBodySchema = passwordChangeSchema.meta({id: 'PasswordChange'});
 
-export const emailSchema = z.string().trim().toLowerCase().max(254, {abort: true}).check(z.email());
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(254, {abort: true})
+  .check(z.email({pattern: z.regexes.html5Email}));
 
 export const signInFormSchema = z
   .object({email: emailSchema, password: passwordChangeSchema.shape.currentPassword})

@@ -9,7 +9,7 @@ import {
   type SignInForm,
   type SignUpForm,
 } from './accounts.schemas.ts';
-import {hashPassword, verifyPassword} from './passwords.ts';
+import {type Credential, hashPassword, verifyPassword} from './passwords.ts';
 import type {SessionUser} from '../common/actor.ts';
 import {createFieldError, createNotFoundError} from '../common/api-error.ts';
 import {hashSecret} from '../common/secrets.ts';
@@ -23,25 +23,24 @@ export class AccountsService {
     private readonly repository: AccountsRepository,
   ) {}
 
-  /** Returns the user's id, as `verifyCredentials` and `resetPassword` do. */
-  async createAccount({email, password, displayName}: SignUpForm): Promise<string> {
+  async createAccount({email, password, displayName}: SignUpForm): Promise<Credential> {
     const passwordHash = await hashPassword(password);
     const userId = await this.repository.insertUser({email, passwordHash, displayName});
     if (!userId) {
       throw createFieldError('email', 'email_in_use', 'email already has an account');
     }
-    return userId;
+    return {userId, passwordHash};
   }
 
-  async verifyCredentials({email, password}: SignInForm): Promise<string> {
-    const userId = await this.findUserIdByCredentials(email, password);
-    if (!userId) {
+  async verifyCredentials({email, password}: SignInForm): Promise<Credential> {
+    const credential = await this.findCredential(email, password);
+    if (!credential) {
       throw createFieldError('password', 'wrong_password', 'email and password do not match');
     }
-    return userId;
+    return credential;
   }
 
-  async resetPassword({email, resetCode, password}: PasswordResetForm): Promise<string> {
+  async resetPassword({email, resetCode, password}: PasswordResetForm): Promise<Credential> {
     const passwordHash = await hashPassword(password);
     const user = await this.repository.findUserByEmail(email);
     const isReset =
@@ -49,15 +48,17 @@ export class AccountsService {
     if (!isReset) {
       throw createFieldError('resetCode', 'wrong_code', 'resetCode is unknown, used or expired');
     }
-    return user.id;
+    return {userId: user.id, passwordHash};
   }
 
   async changePassword(user: SessionUser, change: PasswordChange): Promise<void> {
-    if (!(await this.findUserIdByCredentials(user.email, change.currentPassword))) {
+    const credential = await this.findCredential(user.email, change.currentPassword);
+    const newHash = await hashPassword(change.newPassword);
+    const isChanged =
+      credential && (await this.repository.changePassword(credential, newHash, user.sessionId));
+    if (!isChanged) {
       throw createFieldError('currentPassword', 'wrong_password', 'currentPassword is incorrect');
     }
-    const passwordHash = await hashPassword(change.newPassword);
-    await this.repository.changePassword(user.userId, passwordHash, user.sessionId);
   }
 
   async createOperatorResetCode(email: string): Promise<ResetCode> {
@@ -93,8 +94,10 @@ export class AccountsService {
     await this.repository.deleteUser(userId);
   }
 
-  private async findUserIdByCredentials(email: string, password: string): Promise<string | null> {
+  private async findCredential(email: string, password: string): Promise<Credential | null> {
     const user = await this.repository.findUserByEmail(email);
-    return user && (await verifyPassword(user.passwordHash, password)) ? user.id : null;
+    return user && (await verifyPassword(user.passwordHash, password))
+      ? {userId: user.id, passwordHash: user.passwordHash}
+      : null;
   }
 }

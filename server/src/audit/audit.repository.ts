@@ -25,9 +25,9 @@ const entrySelection = {
   changes: auditEntries.changes,
 };
 
-const queryEntryIds = prepareQuery(transaction =>
+const queryVesselIds = prepareQuery(transaction =>
   transaction
-    .select({id: auditEntries.id})
+    .select({vesselId: auditEntries.vesselId})
     .from(auditEntries)
     .where(
       and(
@@ -66,11 +66,12 @@ export class AuditRepository {
       .limit(query.limit);
   }
 
-  async hasEntry(
+  async findVesselId(
     transaction: Transaction,
     entity: AuditEntry['entity'],
     entityId: string,
-  ): Promise<boolean> {
-    return (await queryEntryIds(transaction, {entity, entityId})).length > 0;
+  ): Promise<string | null> {
+    const [entry] = await queryVesselIds(transaction, {entity, entityId});
+    return entry?.vesselId ?? null;
   }
 }

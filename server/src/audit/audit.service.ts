@@ -31,13 +31,22 @@ export class AuditService {
     }
   }
 
-  /** The log also knows the ids of deleted records, which a delayed resend must not restore. */
+  /** Returns the vessel of a record that exists or once existed. */
+  findVesselId(
+    transaction: Transaction,
+    entity: 'voyage' | 'noon_report',
+    id: string,
+  ): Promise<string | null> {
+    return this.repository.findVesselId(transaction, entity, id);
+  }
+
+  /** A delayed resend must not restore a deleted record. */
   async assertIdIsUnused(
     transaction: Transaction,
-    entity: AuditEntry['entity'],
+    entity: 'voyage' | 'noon_report',
     id: string,
   ): Promise<void> {
-    if (await this.repository.hasEntry(transaction, entity, id)) {
+    if (await this.findVesselId(transaction, entity, id)) {
       throw new ApiError('id_conflict', `${entity} ${id} was deleted or belongs to another user`);
     }
   }

@@ -26,6 +26,7 @@ import {
   signUpFormSchema,
 } from '../accounts/accounts.schemas.ts';
 import {AccountsService} from '../accounts/accounts.service.ts';
+import type {Credential} from '../accounts/passwords.ts';
 import {Public} from '../common/access.decorators.ts';
 import {RateLimited} from '../rate-limit/rate-limited.decorator.ts';
 import {SessionsService} from '../sessions/sessions.service.ts';
@@ -104,9 +105,16 @@ export class AuthPagesController {
     return this.redirectToApp(query, await this.accounts.resetPassword(form));
   }
 
-  private async redirectToApp(query: AuthorizationQuery, userId: string): Promise<Redirection> {
+  private async redirectToApp(
+    query: AuthorizationQuery,
+    credential: Credential,
+  ): Promise<Redirection> {
     const {redirect_uri: redirectUri, code_challenge: codeChallenge, state} = query;
-    const code = await this.sessions.createAuthorizationCode(userId, redirectUri, codeChallenge);
+    const code = await this.sessions.createAuthorizationCode(
+      credential,
+      redirectUri,
+      codeChallenge,
+    );
     const url = new URL(redirectUri);
     url.searchParams.set('code', code);
     if (state !== undefined) {

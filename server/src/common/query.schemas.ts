@@ -1,16 +1,16 @@
 import {z} from 'zod';
 
-import {idSchema, MAX_YEAR, MIN_YEAR} from '../../../core/common/fieldSchemas.ts';
+import {idSchema, inputTimeSchema, MAX_YEAR, MIN_YEAR} from '../../../core/common/fieldSchemas.ts';
 import {getUtcYear} from '../../../core/common/time.ts';
 
 export const yearParameterSchema = z.coerce.number().int().min(MIN_YEAR).max(MAX_YEAR);
 
-export const timeParameterSchema = z.iso
-  .datetime({offset: true, abort: true})
-  .refine(time => getUtcYear(time) >= MIN_YEAR && getUtcYear(time) <= MAX_YEAR, {
+export const timeParameterSchema = inputTimeSchema.refine(
+  time => getUtcYear(time) >= MIN_YEAR && getUtcYear(time) <= MAX_YEAR,
+  {
     message: `time must be in the years ${MIN_YEAR} to ${MAX_YEAR}`,
-  })
-  .overwrite(time => new Date(time).toISOString());
+  },
+);
 
 export const idParamsSchema = z.object({id: idSchema});
 

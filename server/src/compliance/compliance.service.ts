@@ -41,8 +41,10 @@ export class ComplianceService {
   getComplianceLog(actor: CompanyActor, vesselId: string, year: number): Promise<ComplianceLog> {
     return this.database.readTenantSnapshot(actor.companyId, async transaction => {
       const compliance = await this.readCompliance(transaction, vesselId, year);
-      const {reports, voyages} = await this.vesselYears.loadYearLog(transaction, vesselId, year);
-      const entries = buildYearLog(compliance, reports);
+      const log = await this.vesselYears.loadYearLog(transaction, vesselId, year);
+      const voyages =
+        (await this.locks.findLockedVoyages(transaction, vesselId, year)) ?? log.voyages;
+      const entries = buildYearLog(compliance, log.reports);
       const voyageIds = new Set(entries.map(({report}) => report.voyageId));
       return {compliance, entries, voyages: voyages.filter(voyage => voyageIds.has(voyage.id))};
     });

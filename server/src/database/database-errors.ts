@@ -12,6 +12,7 @@ const ERRORS_BY_CONSTRAINT: Record<string, [ApiErrorCode, string]> = {
   noon_reports_report_time_key: ['duplicate_report_time', 'the vessel has a report at reportTime'],
   noon_reports_pkey: ['id_conflict', 'another noon report has this id'],
   voyages_pkey: ['id_conflict', 'another voyage has this id'],
+  members_user_id_users_id_fk: ['unauthenticated', 'the account was deleted'],
   members_active_user_index: ['forbidden', 'the user is already a member of a company'],
 };
 

@@ -14,17 +14,17 @@ const accessSelection = {role: invites.role, vesselIds: invites.vesselIds};
 export class InvitesRepository {
   constructor(private readonly database: DatabaseService) {}
 
-  async findInvitingCompany(
+  async findInvite(
     code: string,
-  ): Promise<{companyId: string; companyName: string} | undefined> {
-    const [company] = await this.database.runUnrestricted(database =>
+  ): Promise<{companyId: string; companyName: string; usedBy: string | null} | undefined> {
+    const [invite] = await this.database.runUnrestricted(database =>
       database
-        .select({companyId: companies.id, companyName: companies.name})
+        .select({companyId: companies.id, companyName: companies.name, usedBy: invites.usedBy})
         .from(invites)
         .innerJoin(companies, eq(companies.id, invites.companyId))
         .where(eq(invites.code, code)),
     );
-    return company;
+    return invite;
   }
 
   listUsableInvites(transaction: Transaction): Promise<Invite[]> {

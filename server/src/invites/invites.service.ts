@@ -77,9 +77,14 @@ export class InvitesService {
   }
 
   async redeemInvite(user: SessionUser, code: string): Promise<Profile> {
-    const company = await this.repository.findInvitingCompany(code);
-    if (!company) {
+    const invite = await this.repository.findInvite(code);
+    if (!invite) {
       throw createInviteInvalidError();
+    }
+    const {usedBy, ...company} = invite;
+    const isRepeated = usedBy === user.userId && user.membership?.companyId === company.companyId;
+    if (isRepeated) {
+      return this.accounts.getProfile(user);
     }
     const author = {companyId: company.companyId, userId: user.userId};
     const membership = await this.database.runCompanyWideTransaction(

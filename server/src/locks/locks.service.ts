@@ -65,6 +65,7 @@ export class LocksService {
   ): Promise<void> {
     const snapshot = await this.results.calculateResult(transaction, vessel, year);
     const {figures} = await this.results.getVesselYear(transaction, vessel.id, year);
+    const {voyages} = await this.vesselYears.loadYearLog(transaction, vessel.id, year);
     await this.repository.insertLock(transaction, {
       companyId: actor.companyId,
       vesselId: vessel.id,
@@ -72,8 +73,12 @@ export class LocksService {
       lockedBy: actor.userId,
       lockedAt: snapshot.calculatedAt,
       fuelTypes: snapshot.dcs.fuels.map(fuel => fuel.fuelType),
+      vesselName: vessel.name,
+      imoNumber: vessel.imoNumber,
+      shipType: vessel.shipType,
       figures,
       snapshot,
+      voyages,
     });
   }
 }

@@ -1,22 +1,37 @@
 import {Injectable} from '@nestjs/common';
 import {eq} from 'drizzle-orm';
 
+import type {Author} from '../common/actor.ts';
+import {requireFirst} from '../common/api-error.ts';
 import type {Transaction} from '../database/database.service.ts';
 import {media} from '../database/tables/company.tables.ts';
 
 @Injectable()
 export class MediaRepository {
-  async findMedia(
-    transaction: Transaction,
-    id: string,
-  ): Promise<typeof media.$inferSelect | undefined> {
+  async findFilePath(transaction: Transaction, id: string): Promise<string | null> {
     const [row] = await transaction.select().from(media).where(eq(media.id, id));
-    return row;
+    return row?.filePath ?? null;
   }
 
-  /** Returns false if the id is stored. Waits for a concurrent insert of the same id. */
-  async insertMedia(transaction: Transaction, row: typeof media.$inferInsert): Promise<boolean> {
-    const {rowCount} = await transaction.insert(media).values(row).onConflictDoNothing();
-    return rowCount === 1;
+  /** Leaves an id that is already reserved or uploaded as it is. */
+  async reserveIds(transaction: Transaction, author: Author, ids: string[]): Promise<void> {
+    const rows = ids.map(id => ({id, companyId: author.companyId, createdBy: author.userId}));
+    await transaction.insert(media).values(rows).onConflictDoNothing();
+  }
+
+  async getMediaForUpdate(
+    transaction: Transaction,
+    id: string,
+  ): Promise<typeof media.$inferSelect> {
+    const rows = await transaction.select().from(media).where(eq(media.id, id)).for('update');
+    return requireFirst(rows, 'media', id);
+  }
+
+  async setFile(
+    transaction: Transaction,
+    id: string,
+    file: {filePath: string; createdBy: string},
+  ): Promise<void> {
+    await transaction.update(media).set(file).where(eq(media.id, id));
   }
 }

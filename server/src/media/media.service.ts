@@ -5,12 +5,12 @@ import {dirname, join} from 'node:path';
 import {MediaRepository} from './media.repository.ts';
 import type {Media} from './media.schemas.ts';
 import {encodePhoto} from './photo-encoding.ts';
-import {canUploadPhotos} from '../../../core/permissions/permissions.ts';
-import type {CompanyActor} from '../common/actor.ts';
+import {canManageCompany, canUploadPhotos} from '../../../core/permissions/permissions.ts';
+import type {Author, CompanyActor} from '../common/actor.ts';
 import {ApiError, createNotFoundError} from '../common/api-error.ts';
 import type {Creation} from '../common/idempotent-creation.ts';
 import {ServerConfig} from '../config/server-config.ts';
-import {DatabaseService} from '../database/database.service.ts';
+import {DatabaseService, type Transaction} from '../database/database.service.ts';
 
 @Injectable()
 export class MediaService implements OnModuleInit {
@@ -35,27 +35,41 @@ export class MediaService implements OnModuleInit {
     }
     const {companyId, userId} = actor;
     const photo = await encodePhoto(file);
-    const row = {companyId, id, filePath: `${companyId}/${id}.jpg`, createdBy: userId};
     return this.database.runTenantTransaction(companyId, async transaction => {
-      const isNew = await this.repository.insertMedia(transaction, row);
-      if (isNew) {
-        // The row commits after the file is on disk, so no reader finds a partial file.
-        await this.writePhoto(row.filePath, photo);
-      } else if ((await this.repository.findMedia(transaction, id))?.createdBy !== userId) {
+      await this.reservePhotoIds(transaction, actor, [id]);
+      const stored = await this.repository.getMediaForUpdate(transaction, id);
+      const isNew = stored.filePath === null;
+      if (stored.createdBy !== userId && !isNew) {
         throw new ApiError('id_conflict', `media ${id} belongs to another user`);
+      }
+      if (stored.createdBy !== userId && !canManageCompany(actor)) {
+        throw new ApiError('forbidden', `media ${id} is reserved for another user`);
+      }
+      if (isNew) {
+        // The path commits after the file is on disk, so no reader finds a partial file.
+        const filePath = `${companyId}/${id}.jpg`;
+        await this.writePhoto(filePath, photo);
+        await this.repository.setFile(transaction, id, {filePath, createdBy: userId});
       }
       return {entity: {id, url: this.getMediaUrl(id)}, isNew};
     });
   }
 
+  /** Only the user who first names a photo id in a record, or an admin, can upload it. */
+  async reservePhotoIds(transaction: Transaction, author: Author, ids: string[]): Promise<void> {
+    if (ids.length > 0) {
+      await this.repository.reserveIds(transaction, author, ids);
+    }
+  }
+
   async getMedia(actor: CompanyActor, id: string): Promise<Buffer> {
-    const row = await this.database.readTenantSnapshot(actor.companyId, transaction =>
-      this.repository.findMedia(transaction, id),
+    const filePath = await this.database.readTenantSnapshot(actor.companyId, transaction =>
+      this.repository.findFilePath(transaction, id),
     );
-    if (!row) {
+    if (!filePath) {
       throw createNotFoundError('media', id);
     }
-    return readFile(join(this.config.mediaDirectory, row.filePath));
+    return readFile(join(this.config.mediaDirectory, filePath));
   }
 
   private async writePhoto(filePath: string, photo: Buffer): Promise<void> {

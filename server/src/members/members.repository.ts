@@ -85,6 +85,10 @@ export class MembersRepository {
     await transaction.insert(resetCodes).values(code);
   }
 
+  countVessels(transaction: Transaction): Promise<number> {
+    return transaction.$count(vessels);
+  }
+
   async getVesselNames(
     transaction: Transaction,
     vesselIds: string[],

@@ -42,7 +42,8 @@ export class MembersService {
       const member = await this.getMember(transaction, userId);
       const access = await this.validateAccess(transaction, {...member, ...patch});
       if (access.role !== member.role) {
-        await this.revokeRole(transaction, member);
+        await this.assertNotLastAdmin(transaction, userId);
+        await this.repository.deleteCodes(transaction, userId);
       }
       await this.repository.updateAccess(transaction, userId, access);
       await this.recordAccessChange(transaction, actor, userId, member, access);
@@ -51,15 +52,21 @@ export class MembersService {
   }
 
   deleteMember(actor: CompanyActor, userId: string): Promise<void> {
-    return this.runAdminTransaction(actor, transaction =>
-      this.removeMember(transaction, actor, userId),
-    );
+    return this.runAdminTransaction(actor, async transaction => {
+      await this.assertNotLastAdmin(transaction, userId);
+      await this.removeMember(transaction, actor, userId);
+    });
   }
 
+  /** The last admin can leave only a company that has no vessel and no other member. */
   leaveCompany(author: Author): Promise<void> {
-    return this.database.runCompanyWideTransaction(author.companyId, transaction =>
-      this.removeMember(transaction, author, author.userId),
-    );
+    return this.database.runCompanyWideTransaction(author.companyId, async transaction => {
+      const members = await this.repository.listMembers(transaction);
+      if (members.length > 1 || (await this.repository.countVessels(transaction)) > 0) {
+        await this.assertNotLastAdmin(transaction, author.userId);
+      }
+      await this.removeMember(transaction, author, author.userId);
+    });
   }
 
   async joinCompany(transaction: Transaction, author: Author, access: MemberAccess): Promise<void> {
@@ -133,16 +140,16 @@ export class MembersService {
     userId: string,
   ): Promise<void> {
     const member = await this.getMember(transaction, userId);
-    await this.revokeRole(transaction, member);
+    await this.repository.deleteCodes(transaction, userId);
     await this.repository.removeMember(transaction, userId);
     await this.recordAccessChange(transaction, author, userId, member, null);
   }
 
-  private async revokeRole(transaction: Transaction, {userId, role}: Member): Promise<void> {
-    if (role === 'admin' && (await this.repository.listAdminNames(transaction)).length === 1) {
+  private async assertNotLastAdmin(transaction: Transaction, userId: string): Promise<void> {
+    const members = await this.repository.listMembers(transaction);
+    if (!members.some(member => member.role === 'admin' && member.userId !== userId)) {
       throw new ApiError('last_admin', `user ${userId} is the company's only admin`);
     }
-    await this.repository.deleteCodes(transaction, userId);
   }
 
   private async issueResetCode(

@@ -15,7 +15,7 @@ import {findVoyageForReport} from '../../../core/voyage/voyageRules.ts';
 import {areFieldsEqual} from '../audit/audit-changes.ts';
 import {AuditService} from '../audit/audit.service.ts';
 import {assertCanReportForVessel, type CompanyActor} from '../common/actor.ts';
-import {assertVersion, createFieldError, createPeriodLockedError} from '../common/api-error.ts';
+import {assertVersion, createFieldError} from '../common/api-error.ts';
 import type {Creation} from '../common/idempotent-creation.ts';
 import {
   describeCreate,
@@ -24,9 +24,10 @@ import {
   type RecordWrite,
 } from '../common/record-write.ts';
 import {DatabaseService, type Transaction} from '../database/database.service.ts';
+import {MediaService} from '../media/media.service.ts';
 import {FactorsRepository} from '../reference-tables/factors.repository.ts';
 import {
-  filterLockedYears,
+  assertReportsUnlocked,
   VesselYearsService,
   type WritableVessel,
 } from '../vessel-years/vessel-years.service.ts';
@@ -39,6 +40,7 @@ export class NoonReportsService {
     private readonly audit: AuditService,
     private readonly database: DatabaseService,
     private readonly factors: FactorsRepository,
+    private readonly media: MediaService,
     private readonly queries: NoonReportQueriesService,
     private readonly repository: NoonReportsRepository,
     private readonly vesselYears: VesselYearsService,
@@ -55,10 +57,7 @@ export class NoonReportsService {
       }
       assertCanReportForVessel(actor, vessel.id);
       await this.audit.assertIdIsUnused(transaction, 'noon_report', input.id);
-      const lockedYears = filterLockedYears(vessel, [input.reportTime]);
-      if (lockedYears.length > 0) {
-        throw createPeriodLockedError(lockedYears);
-      }
+      assertReportsUnlocked(vessel, [input]);
       await this.assertAfterSentVoyage(transaction, input);
       const report = await this.assignVoyage(transaction, input);
       const factors = await this.factors.listCurrentFactors(transaction);
@@ -113,16 +112,19 @@ export class NoonReportsService {
     return {vessel, stored: await this.repository.getReport(transaction, id)};
   }
 
+  /** Accepts a voyage that was deleted while the report was queued on a phone. */
   private async assertAfterSentVoyage(
     transaction: Transaction,
     report: NoonReportRecord,
   ): Promise<void> {
     const voyage = await this.voyages.findVoyage(transaction, report.voyageId);
-    if (voyage?.vesselId !== report.vesselId) {
+    const vesselId =
+      voyage?.vesselId ?? (await this.audit.findVesselId(transaction, 'voyage', report.voyageId));
+    if (vesselId !== report.vesselId) {
       const message = `vessel ${report.vesselId} has no voyage ${report.voyageId}`;
       throw createFieldError('voyageId', 'unknown_voyage', message);
     }
-    if (!findVoyageForReport([voyage], report.reportTime)) {
+    if (voyage && !findVoyageForReport([voyage], report.reportTime)) {
       throw createBeforeDepartureError(report.reportTime);
     }
   }
@@ -146,7 +148,7 @@ export class NoonReportsService {
     return {...report, voyageId: voyage.id};
   }
 
-  /** Updates the totals and the audit log, and returns the written report's findings. */
+  /** Updates totals, photo reservations and audit log, and returns the written report's findings. */
   private async completeWrite(
     transaction: Transaction,
     actor: CompanyActor,
@@ -159,6 +161,7 @@ export class NoonReportsService {
       vessel,
       reportTimes,
     );
+    await this.media.reservePhotoIds(transaction, actor, write.after?.photoIds ?? []);
     await this.audit.recordEvent(transaction, actor, buildReportEvent(vessel, write));
     return years
       .flatMap(totals => totals.findings)

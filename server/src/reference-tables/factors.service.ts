@@ -10,6 +10,7 @@ import {
 import {
   type EmissionFactor,
   type FactorInput,
+  isFuelNameTaken,
   MAX_FUEL_TYPE_COUNT,
 } from '../../../core/factors/factorSchemas.ts';
 import {areFieldsEqual, type AuditFields} from '../audit/audit-changes.ts';
@@ -28,6 +29,22 @@ function flattenFactor(factor: EmissionFactor): AuditFields {
 
 function sortByFuelType<Factor extends EmissionFactor>(factors: Factor[]): Factor[] {
   return factors.toSorted((left, right) => compareFuelTypes(left.fuelType, right.fuelType));
+}
+
+function assertValidMergedTable(factors: EmissionFactor[], inputs: FactorInput[]): void {
+  const factorsByFuelType = new Map([...factors, ...inputs].map(item => [item.fuelType, item]));
+  if (factorsByFuelType.size > MAX_FUEL_TYPE_COUNT) {
+    const message = `a company can have ${MAX_FUEL_TYPE_COUNT} fuels, not ${factorsByFuelType.size}`;
+    throw createFieldError('factors', 'too_big', message);
+  }
+  const index = inputs.findIndex(input => isFuelNameTaken([...factorsByFuelType.values()], input));
+  if (index !== -1) {
+    throw createFieldError(
+      `factors.${index}.name`,
+      'duplicate_entry',
+      'another fuel has this name',
+    );
+  }
 }
 
 @Injectable()
@@ -54,11 +71,7 @@ export class FactorsService {
     assertCanManageCompany(actor);
     return this.database.runCompanyWideTransaction(actor.companyId, async transaction => {
       const {factors} = await this.getFactorTable(transaction);
-      const fuelTypes = new Set([...factors, ...inputs].map(factor => factor.fuelType));
-      if (fuelTypes.size > MAX_FUEL_TYPE_COUNT) {
-        const message = `a company can have ${MAX_FUEL_TYPE_COUNT} fuels, not ${fuelTypes.size}`;
-        throw createFieldError('factors', 'too_big', message);
-      }
+      assertValidMergedTable(factors, inputs);
       for (const input of inputs) {
         const current = factors.find(factor => factor.fuelType === input.fuelType);
         await this.updateFactor(transaction, actor, input, current);

@@ -1,7 +1,9 @@
 import {Injectable} from '@nestjs/common';
 import {and, eq, gt, isNull, lt, or, sql} from 'drizzle-orm';
 
+import type {Credential} from '../accounts/passwords.ts';
 import type {SessionUser} from '../common/actor.ts';
+import {runAccountTransaction} from '../database/account-transaction.ts';
 import {DatabaseService} from '../database/database.service.ts';
 import {prepareQuery} from '../database/prepared-query.ts';
 import {authorizationCodes, sessions, users} from '../database/tables/account.tables.ts';
@@ -39,33 +41,53 @@ const querySessionUser = prepareQuery(database =>
 export class SessionsRepository {
   constructor(private readonly database: DatabaseService) {}
 
-  /** Also deletes the expired codes. */
-  insertAuthorizationCode(code: AuthorizationCode): Promise<void> {
-    return this.database.runUnrestricted(async database => {
-      await database.delete(authorizationCodes).where(lt(authorizationCodes.expiresAt, NOW));
-      await database.insert(authorizationCodes).values(code);
+  /** Returns false, and stores nothing, if `credential` is void. Also deletes the expired codes. */
+  async insertAuthorizationCode(
+    {userId, passwordHash}: Credential,
+    code: Omit<AuthorizationCode, 'userId'>,
+  ): Promise<boolean> {
+    await this.database.runUnrestricted(database =>
+      database.delete(authorizationCodes).where(lt(authorizationCodes.expiresAt, NOW)),
+    );
+    return runAccountTransaction(this.database, userId, async (transaction, storedHash) => {
+      const isValid = storedHash === passwordHash;
+      if (isValid) {
+        await transaction.insert(authorizationCodes).values({...code, userId});
+      }
+      return isValid;
     });
   }
 
-  async consumeAuthorizationCode(codeHash: string): Promise<AuthorizationCode | undefined> {
-    const [code] = await this.database.runUnrestricted(database =>
-      database
-        .delete(authorizationCodes)
-        .where(
-          and(eq(authorizationCodes.codeHash, codeHash), gt(authorizationCodes.expiresAt, NOW)),
-        )
-        .returning(),
+  /**
+   * Replaces the unexpired code that equals `code` with `session`, and returns whether there was one.
+   * Also deletes the user's expired sessions.
+   */
+  async exchangeAuthorizationCode(
+    code: Omit<AuthorizationCode, 'userId' | 'expiresAt'>,
+    session: Omit<typeof sessions.$inferInsert, 'userId'>,
+  ): Promise<boolean> {
+    const isValidCode = and(
+      eq(authorizationCodes.codeHash, code.codeHash),
+      eq(authorizationCodes.codeChallenge, code.codeChallenge),
+      gt(authorizationCodes.expiresAt, NOW),
     );
-    return code;
-  }
-
-  /** Also deletes the user's expired sessions. */
-  insertSession(session: typeof sessions.$inferInsert): Promise<void> {
-    return this.database.runUnrestricted(async database => {
-      await database
+    const [storedCode] = await this.database.runUnrestricted(database =>
+      database.select().from(authorizationCodes).where(isValidCode),
+    );
+    if (storedCode?.redirectUri !== code.redirectUri) {
+      return false;
+    }
+    const {userId} = storedCode;
+    return runAccountTransaction(this.database, userId, async transaction => {
+      const {rowCount} = await transaction.delete(authorizationCodes).where(isValidCode);
+      if (rowCount === 0) {
+        return false;
+      }
+      await transaction
         .delete(sessions)
-        .where(and(eq(sessions.userId, session.userId), lt(sessions.expiresAt, NOW)));
-      await database.insert(sessions).values(session);
+        .where(and(eq(sessions.userId, userId), lt(sessions.expiresAt, NOW)));
+      await transaction.insert(sessions).values({...session, userId});
+      return true;
     });
   }
 

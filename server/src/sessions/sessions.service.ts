@@ -5,8 +5,9 @@ import {createHmac, randomUUID} from 'node:crypto';
 import {SessionsRepository} from './sessions.repository.ts';
 import type {AuthorizationCodeGrant, TokenResponse} from './sessions.schemas.ts';
 import {addHours, getCurrentTime} from '../../../core/common/time.ts';
+import type {Credential} from '../accounts/passwords.ts';
 import type {SessionUser} from '../common/actor.ts';
-import {ApiError} from '../common/api-error.ts';
+import {ApiError, createFieldError} from '../common/api-error.ts';
 import {generateToken, hashSecret} from '../common/secrets.ts';
 import {ServerConfig} from '../config/server-config.ts';
 
@@ -23,45 +24,42 @@ export class SessionsService {
   ) {}
 
   async createAuthorizationCode(
-    userId: string,
+    credential: Credential,
     redirectUri: string,
     codeChallenge: string,
   ): Promise<string> {
     const code = generateToken();
-    await this.repository.insertAuthorizationCode({
+    const isStored = await this.repository.insertAuthorizationCode(credential, {
       codeHash: hashSecret(code),
-      userId,
       redirectUri,
       codeChallenge,
       expiresAt: addHours(getCurrentTime(), AUTHORIZATION_CODE_LIFETIME_HOURS),
     });
+    if (!isStored) {
+      throw createFieldError('password', 'wrong_password', 'password was changed during sign-in');
+    }
     return code;
   }
 
   async exchangeAuthorizationCode(grant: AuthorizationCodeGrant): Promise<TokenResponse> {
-    const code = await this.repository.consumeAuthorizationCode(hashSecret(grant.code));
-    if (
-      code?.redirectUri !== grant.redirect_uri ||
-      code.codeChallenge !== hashSecret(grant.code_verifier)
-    ) {
+    const refreshToken = generateToken();
+    const code = {
+      codeHash: hashSecret(grant.code),
+      redirectUri: grant.redirect_uri,
+      codeChallenge: hashSecret(grant.code_verifier),
+    };
+    const session = {
+      id: randomUUID(),
+      refreshTokenHash: hashSecret(refreshToken),
+      expiresAt: addHours(getCurrentTime(), REFRESH_TOKEN_LIFETIME_HOURS),
+    };
+    if (!(await this.repository.exchangeAuthorizationCode(code, session))) {
       throw new ApiError(
         'unauthenticated',
         'code is used or expired, or does not match redirect_uri and code_verifier',
       );
     }
-    return this.startSession(code.userId);
-  }
-
-  async startSession(userId: string): Promise<TokenResponse> {
-    const sessionId = randomUUID();
-    const refreshToken = generateToken();
-    await this.repository.insertSession({
-      id: sessionId,
-      userId,
-      refreshTokenHash: hashSecret(refreshToken),
-      expiresAt: addHours(getCurrentTime(), REFRESH_TOKEN_LIFETIME_HOURS),
-    });
-    return this.issueTokens(sessionId, refreshToken);
+    return this.issueTokens(session.id, refreshToken);
   }
 
   /**

@@ -3,14 +3,15 @@ import {and, eq, type Placeholder, type SQL, sql} from 'drizzle-orm';
 
 import type {LockState} from './vessel-years.schemas.ts';
 import type {YearResult} from '../../../core/compliance/complianceSchemas.ts';
+import type {VoyageRecord} from '../../../core/voyage/voyageSchemas.ts';
 import type {Transaction} from '../database/database.service.ts';
 import {prepareQuery} from '../database/prepared-query.ts';
 import {periodLocks} from '../database/tables/vessel.tables.ts';
 import {selectUserName} from '../database/user-name.sql.ts';
 
 /**
- * A snapshot cannot be recalculated. When `YearResult` or `YearFigures` changes, increment this and
- * convert the rows of the earlier version in a migration.
+ * A snapshot cannot be recalculated. When `YearResult`, `YearFigures` or `VoyageRecord` changes,
+ * increment this and convert the rows of the earlier version in a migration.
  */
 const SNAPSHOT_FORMAT_VERSION = 1;
 
@@ -56,6 +57,18 @@ export class PeriodLocksRepository {
   ): Promise<{snapshot: YearResult; state: LockState} | undefined> {
     const [lock] = await queryLock(transaction, {vesselId, year});
     return lock;
+  }
+
+  async findLockedVoyages(
+    transaction: Transaction,
+    vesselId: string,
+    year: number,
+  ): Promise<readonly VoyageRecord[] | undefined> {
+    const [lock] = await transaction
+      .select({voyages: periodLocks.voyages})
+      .from(periodLocks)
+      .where(matchLock(vesselId, year));
+    return lock?.voyages;
   }
 
   async insertLock(

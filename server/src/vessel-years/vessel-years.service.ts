@@ -15,6 +15,7 @@ import {
 import type {VesselLog} from '../../../core/totals/logEntries.ts';
 import {sortVoyages} from '../../../core/voyage/voyageRules.ts';
 import type {VoyageRecord} from '../../../core/voyage/voyageSchemas.ts';
+import {createPeriodLockedError} from '../common/api-error.ts';
 import {DatabaseService, type Transaction} from '../database/database.service.ts';
 
 /** A vessel whose row the current transaction has locked. */
@@ -28,6 +29,17 @@ export function filterLockedYears(
   times: (string | null | undefined)[],
 ): number[] {
   return vessel.lockedYears.filter(year => times.some(time => time && getUtcYear(time) === year));
+}
+
+export function assertReportsUnlocked(
+  vessel: WritableVessel,
+  reports: {reportTime: string}[],
+): void {
+  const reportTimes = reports.map(report => report.reportTime);
+  const lockedYears = filterLockedYears(vessel, reportTimes);
+  if (lockedYears.length > 0) {
+    throw createPeriodLockedError(lockedYears);
+  }
 }
 
 /** Keeps the stored totals equal to the log. */

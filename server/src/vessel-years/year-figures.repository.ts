@@ -17,8 +17,16 @@ export interface FigureSource {
   lockedFigures: YearFigures | null;
 }
 
-const {id, name, imoNumber, shipType, deadweightTonnes, grossTonnage, isArchived} = vessels;
-const vesselSelection = {id, name, imoNumber, shipType, deadweightTonnes, grossTonnage, isArchived};
+/** A locked year keeps the vessel's identity as it was at the lock. */
+const vesselSelection = {
+  id: vessels.id,
+  name: sql<string>`coalesce(${periodLocks.vesselName}, ${vessels.name})`,
+  imoNumber: sql<string>`coalesce(${periodLocks.imoNumber}, ${vessels.imoNumber})`,
+  shipType: sql<VesselRow['shipType']>`coalesce(${periodLocks.shipType}, ${vessels.shipType})`,
+  deadweightTonnes: vessels.deadweightTonnes,
+  grossTonnage: vessels.grossTonnage,
+  isArchived: vessels.isArchived,
+};
 
 export type FleetYearRow = Pick<VesselRow, keyof typeof vesselSelection> & LockState & FigureSource;
 

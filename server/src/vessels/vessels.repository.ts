@@ -1,13 +1,14 @@
 import {Injectable} from '@nestjs/common';
 import {eq, getTableColumns, type SQL, sql} from 'drizzle-orm';
 
+import type {VoyageRecord} from '../../../core/voyage/voyageSchemas.ts';
 import {aliasFields, type BulkRow, prepareBulkQuery} from '../database/bulk-query.ts';
 import type {Transaction} from '../database/database.service.ts';
 import type {PreparedQuery} from '../database/prepared-query.ts';
 import {noonReports, voyages} from '../database/tables/log.tables.ts';
 import {periodLocks, vessels, vesselYears} from '../database/tables/vessel.tables.ts';
 import type {VesselRow} from '../vessel-years/vessel-years.repository.ts';
-import {voyageRouteSelection} from '../vessel-years/voyage-log.repository.ts';
+import {readVoyageRecord, voyageRouteSelection} from '../vessel-years/voyage-log.repository.ts';
 import {
   figureSourceSelection,
   matchVesselYear,
@@ -77,7 +78,14 @@ export class VesselsRepository {
     await transaction.update(vessels).set(vessel).where(eq(vessels.id, vessel.id));
   }
 
-  /** Also deletes the vessel's voyages. */
+  async deleteVoyages(transaction: Transaction, vesselId: string): Promise<VoyageRecord[]> {
+    const rows = await transaction
+      .delete(voyages)
+      .where(eq(voyages.vesselId, vesselId))
+      .returning();
+    return rows.map(readVoyageRecord);
+  }
+
   async deleteVessel(transaction: Transaction, vesselId: string): Promise<void> {
     await transaction.delete(vessels).where(eq(vessels.id, vesselId));
   }

@@ -18,11 +18,13 @@ import {
   type RecordWrite,
 } from '../common/record-write.ts';
 import {DatabaseService, type Transaction} from '../database/database.service.ts';
+import {MediaService} from '../media/media.service.ts';
 import {MembersService} from '../members/members.service.ts';
 import {FactorsRepository} from '../reference-tables/factors.repository.ts';
 import {assertKnownFuelType} from '../reference-tables/known-fuel-type.ts';
 import {VesselYearsRepository} from '../vessel-years/vessel-years.repository.ts';
 import {YearResultsService} from '../vessel-years/year-results.service.ts';
+import {buildVoyageEvent} from '../voyages/voyage-audit.ts';
 
 function flattenVessel(vessel: Vessel): AuditFields {
   const {fuelTypes, photoId, isArchived} = vessel;
@@ -47,6 +49,7 @@ export class VesselsService {
     private readonly audit: AuditService,
     private readonly database: DatabaseService,
     private readonly factors: FactorsRepository,
+    private readonly media: MediaService,
     private readonly members: MembersService,
     private readonly repository: VesselsRepository,
     private readonly results: YearResultsService,
@@ -70,6 +73,7 @@ export class VesselsService {
     return this.database.runTenantTransaction(actor.companyId, async transaction => {
       const id = randomUUID();
       await this.assertKnownFuelTypes(transaction, input.fuelTypes);
+      await this.media.reservePhotoIds(transaction, actor, input.photoId ? [input.photoId] : []);
       await this.repository.insertVessel(transaction, {...input, id, companyId: actor.companyId});
       const vessel = await this.readVessel(transaction, id);
       await this.audit.recordEvent(transaction, actor, buildVesselEvent(describeCreate(vessel)));
@@ -83,6 +87,7 @@ export class VesselsService {
       const row = await this.vesselYears.getVesselForUpdate(transaction, id);
       const before = await this.readVessel(transaction, id);
       await this.assertKnownFuelTypes(transaction, patch.fuelTypes ?? []);
+      await this.media.reservePhotoIds(transaction, actor, patch.photoId ? [patch.photoId] : []);
       await this.repository.updateVessel(transaction, {...row, ...patch});
       const vessel = await this.readVessel(transaction, id);
       await this.audit.recordEvent(
@@ -106,6 +111,10 @@ export class VesselsService {
         throw createPeriodLockedError(vessel.lockedYears);
       }
       await this.members.unassignVessel(transaction, id);
+      for (const voyage of await this.repository.deleteVoyages(transaction, id)) {
+        const event = buildVoyageEvent(vessel, describeDelete(voyage));
+        await this.audit.recordEvent(transaction, actor, event);
+      }
       await this.repository.deleteVessel(transaction, id);
       await this.audit.recordEvent(transaction, actor, buildVesselEvent(describeDelete(vessel)));
     });

@@ -12,7 +12,11 @@ import {ApiError} from '../common/api-error.ts';
 import type {RecordWrite} from '../common/record-write.ts';
 import {voyageRouteSchema} from '../common/voyage-route.schemas.ts';
 import type {Transaction} from '../database/database.service.ts';
-import {VesselYearsService, type WritableVessel} from '../vessel-years/vessel-years.service.ts';
+import {
+  assertReportsUnlocked,
+  VesselYearsService,
+  type WritableVessel,
+} from '../vessel-years/vessel-years.service.ts';
 import {VoyageLogRepository} from '../vessel-years/voyage-log.repository.ts';
 
 function assertNoOverlap(otherVoyages: VoyageRecord[], voyage: VoyageRecord): void {
@@ -48,9 +52,9 @@ export class VoyageWriterService {
       await (before
         ? this.repository.updateVoyage(transaction, after)
         : this.repository.insertVoyage(transaction, author, after));
-      await this.reassignReports(transaction, record, [...otherVoyages, after]);
+      await this.reassignReports(transaction, vessel, record, [...otherVoyages, after]);
     } else {
-      await this.reassignReports(transaction, record, otherVoyages);
+      await this.reassignReports(transaction, vessel, record, otherVoyages);
       await this.repository.deleteVoyage(transaction, record.id);
     }
     await this.vesselYears.recalculateAfterVoyageWrite(transaction, vessel, [...context, record]);
@@ -73,6 +77,7 @@ export class VoyageWriterService {
   /** Only the reports of the written voyage and of the voyage before it can change their voyage. */
   private async reassignReports(
     transaction: Transaction,
+    vessel: WritableVessel,
     writtenVoyage: VoyageRecord,
     voyages: VoyageRecord[],
   ): Promise<void> {
@@ -86,11 +91,11 @@ export class VoyageWriterService {
       if (!voyage) {
         throw new ApiError('has_reports', `${voyageReports.length} reports would have no voyage`);
       }
-      const movedIds = voyageReports
-        .filter(({voyageId}) => voyageId !== voyage.id)
-        .map(({id}) => id);
-      if (movedIds.length > 0) {
-        await this.repository.assignReports(transaction, movedIds, voyage.id);
+      const movedReports = voyageReports.filter(report => report.voyageId !== voyage.id);
+      if (movedReports.length > 0) {
+        assertReportsUnlocked(vessel, movedReports);
+        const reportIds = movedReports.map(report => report.id);
+        await this.repository.assignReports(transaction, reportIds, voyage.id);
       }
     }
   }

@@ -93,8 +93,8 @@ export const media = pgTable(
   {
     ...companyReference,
     id: uuid().notNull(),
-    /** Relative to MEDIA_DIRECTORY. */
-    filePath: text().notNull(),
+    /** Relative to MEDIA_DIRECTORY. Null while the id is only reserved for `createdBy`. */
+    filePath: text(),
     createdBy: uuid().notNull(),
     createdAt: isoTimestamp().notNull().default(NOW),
   },

@@ -51,7 +51,7 @@ export const voyages = pgTable(
       'arrival_port_complete',
       sql`num_nulls(arrival_port_name, arrival_country_code, is_arrival_eu_port) in (0, 3)`,
     ),
-    createVesselForeignKey(table).onDelete('cascade'),
+    createVesselForeignKey(table),
     createTenantPolicy(),
   ],
 );

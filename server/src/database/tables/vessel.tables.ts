@@ -25,6 +25,7 @@ import {
   ICE_CLASSES,
   SHIP_TYPES,
 } from '../../../../core/vessel/vesselSchemas.ts';
+import type {VoyageRecord} from '../../../../core/voyage/voyageSchemas.ts';
 
 export const shipType = pgEnum('ship_type', SHIP_TYPES);
 export const iceClass = pgEnum('ice_class', ICE_CLASSES);
@@ -106,8 +107,12 @@ export const periodLocks = pgTable(
     /** The fuels whose factors the lock protects. */
     fuelTypes: text().array().notNull(),
     formatVersion: integer().notNull(),
+    vesselName: text().notNull(),
+    imoNumber: text().notNull(),
+    shipType: shipType().notNull(),
     figures: json().$type<YearFigures>().notNull(),
     snapshot: json().$type<YearResult>().notNull(),
+    voyages: json().$type<readonly VoyageRecord[]>().notNull(),
   },
   table => [
     primaryKey({name: 'period_locks_pkey', columns: [table.companyId, table.vesselId, table.year]}),
