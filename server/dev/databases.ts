@@ -10,7 +10,7 @@ import {parseDatabaseUrl} from '../src/config/server-config.ts';
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/noonmark_dev';
 
 /** Reads server/.env and the repository's .env. A variable that is already set stays. */
-export function loadEnvironmentFiles(): void {
+function loadEnvironmentFiles(): void {
   const paths = ['.env', '../.env'].map(path => join(PACKAGE_DIRECTORY, path));
   paths.filter(existsSync).forEach(path => process.loadEnvFile(path));
 }
