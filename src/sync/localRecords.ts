@@ -1,3 +1,4 @@
+import {mergeChanges} from './mergeChanges';
 import {INITIAL_VERSION, type RecordBase, type ReportItem, type VoyageItem} from './queueItems';
 import {getChangedFields, hasSameValues} from './recordChanges';
 import type {NoonReportRecord} from '../../core/noonReport/noonReportSchemas';
@@ -61,9 +62,8 @@ export function startEdit<Record extends SyncRecord>(
   const {record, stored, queueItem} = local;
   if (stored && queueItem?.base && queueItem.failure?.code === 'version_conflict') {
     const conflictingChanges = getChangedFields<Record>(queueItem.base.record, stored);
-    const ownChanges = getChangedFields(queueItem.base.record, record);
     return {
-      record: {...record, ...conflictingChanges, ...ownChanges},
+      record: mergeChanges<Record>(queueItem.base.record, record, stored),
       base: {version: stored.version, record: stored},
       conflictingChanges,
     };
