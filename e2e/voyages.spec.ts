@@ -20,7 +20,12 @@ import {
   createFleet,
   createReport,
   createVessel,
+  createVoyage,
   getPastTime,
+  HAMBURG,
+  listReports,
+  ROTTERDAM,
+  SANTOS,
 } from './support/testApi';
 
 async function openVoyages(page, user) {
@@ -98,6 +103,54 @@ test('closes an earlier open voyage from the new voyage’s form', async ({page}
         {status: 'closed', arrivalTime: getPastTime(3)},
       ],
     });
+});
+
+test('asks the purpose of the stop when it closes an earlier open voyage', async ({page}) => {
+  const {officer} = await createFleet({departurePort: SANTOS, arrivalPort: ROTTERDAM});
+  await openVoyages(page, officer);
+
+  await pressButton(page, 'New voyage');
+  await fillFields(page, {'Departure port': 'Gibraltar'});
+  await chooseOption(page, 'Departure country', 'Gibraltar');
+  await chooseTime(page, 'Previous arrival', getPastTime(3));
+  await page.getByRole('radio', {name: /^Bunkers/}).click();
+  await pressButton(page, 'Use Rotterdam as arrival port');
+  await pressButton(page, 'Save voyage');
+  await answerDialog(page, 'Not now');
+  await answerDialog(page, 'Not now');
+
+  await expect(findButton(page, /^Santos → Gibraltar/)).toContainText('EU ETS 50 %');
+});
+
+test('moves the arrival report with a corrected arrival time', async ({page}) => {
+  const {officer, vessel, voyage} = await createFleet({arrivalTime: getPastTime(2, 10)});
+  await createReport(officer, voyage, {reportTime: getPastTime(2, 10)});
+  await openVoyages(page, officer);
+
+  await pressButton(page, /^Current voyage/);
+  await chooseTime(page, 'Arrival time', getPastTime(2, 9));
+  await pressButton(page, 'Save voyage');
+  await answerDialog(page, 'Move report');
+
+  await expect
+    .poll(() => listReports(officer, vessel))
+    .toMatchObject([{reportTime: getPastTime(2, 9), findings: []}]);
+});
+
+test('prefills the departure port from the voyage before the chosen time', async ({page}) => {
+  const {officer, vessel} = await createFleet({arrivalTime: getPastTime(12)});
+  await createVoyage(officer, vessel, {
+    departureTime: getPastTime(5),
+    arrivalPort: HAMBURG,
+    arrivalTime: getPastTime(3),
+  });
+  await openVoyages(page, officer);
+  await pressButton(page, 'New voyage');
+
+  await chooseTime(page, 'Departure time', getPastTime(10));
+
+  await expect(findLabel(page, 'Departure port')).toHaveValue('Santos');
+  await expect(findButton(page, 'Departure country: Brazil')).toBeVisible();
 });
 
 test('names the voyage that a new one overlaps', async ({page}) => {

@@ -30,13 +30,9 @@ export function describeRuleCode(code: string): string {
 
 /** `text` is a number field's text that did not parse with the phone's decimal separator. */
 function describeNumberText(text: string): string {
-  if (parseNumberText(text).status !== 'valid') {
-    return 'Enter a number';
-  }
-  const typedText = text.trim();
-  const wholeText = typedText.replace(/[.,]/, '');
-  const decimalText = typedText.replace(/[.,]/, separator => (separator === ',' ? '.' : ','));
-  return `${typedText} is ambiguous. Type ${wholeText} without the separator, or ${decimalText}`;
+  return parseNumberText(text).status === 'valid'
+    ? `${text.trim()} is ambiguous. Type thousands without a separator`
+    : 'Enter a number';
 }
 
 function formatLimit(limit: number | bigint): string {

@@ -1,4 +1,10 @@
-import {formatNumberInput, parseNumberText, readNumberInput} from './numberParsing';
+import {
+  formatLargeNumberInput,
+  formatNumberInput,
+  parseNumberText,
+  readLargeNumberInput,
+  readNumberInput,
+} from './numberParsing';
 
 describe('parseNumberText', () => {
   it.each([
@@ -42,6 +48,16 @@ describe('parseNumberText', () => {
       expect(parseNumberText(text, '.')).toEqual({status: 'invalid'});
     },
   );
+});
+
+describe('readLargeNumberInput', () => {
+  it('does not read the displayed form of 74200 as a decimal on a phone with a decimal comma', () => {
+    expect(readLargeNumberInput('74,200', ',')).toBe('74,200');
+  });
+
+  it('reads a prefilled value with three decimals back', () => {
+    expect(readLargeNumberInput(formatLargeNumberInput(74.125, ','), ',')).toBe(74.125);
+  });
 });
 
 describe('readNumberInput', () => {

@@ -69,3 +69,25 @@ export function formatNumberInput(
 ): string {
   return String(value ?? '').replace('.', decimalSeparator);
 }
+
+/**
+ * `readNumberInput` for a quantity that is usually in the thousands. The app displays 74200 as
+ * "74,200", so here that text is ambiguous on a phone with a decimal comma too.
+ */
+export function readLargeNumberInput(
+  text: string,
+  decimalSeparator: DecimalSeparator,
+): number | string | null {
+  return parseNumberText(text, '.').status === 'ambiguous'
+    ? text
+    : readNumberInput(text, decimalSeparator);
+}
+
+/** The inverse of `readLargeNumberInput`. A fourth decimal makes "74,125" unambiguous. */
+export function formatLargeNumberInput(
+  value: number | null | undefined,
+  decimalSeparator: DecimalSeparator,
+): string {
+  const text = formatNumberInput(value, decimalSeparator);
+  return typeof readLargeNumberInput(text, decimalSeparator) === 'string' ? `${text}0` : text;
+}

@@ -73,3 +73,10 @@ export type RootNavigation = NativeStackNavigationProp<RootStackParams>;
 export function useRootNavigation(): RootNavigation {
   return useNavigation<RootNavigation>();
 }
+
+/** Closes the screen after an awaited action, unless the user has left it meanwhile. */
+export function closeScreen(navigation: RootNavigation): void {
+  if (navigation.isFocused()) {
+    navigation.goBack();
+  }
+}

@@ -1,5 +1,5 @@
 import {useDevice} from '../../device/DeviceServices';
-import {type PortReportOffer, useRootNavigation} from '../../utils/routes';
+import {closeScreen, type PortReportOffer, useRootNavigation} from '../../utils/routes';
 import {formatDateTime} from '../../utils/timeFormat';
 
 const OFFER_TITLES = {
@@ -34,6 +34,6 @@ export function usePortReportOffers(
         return;
       }
     }
-    navigation.goBack();
+    closeScreen(navigation);
   };
 }

@@ -4,6 +4,7 @@ import {useForm} from 'react-hook-form';
 
 import {ArrivalCard, DepartureCard, EarlierVoyageCard} from './VoyageCards';
 import {listPortReportOffers} from './portReportOffers';
+import {usePortReportMoves} from './usePortReportMoves';
 import {
   buildVoyageInput,
   closeEarlierVoyage,
@@ -14,7 +15,6 @@ import {
 } from './voyageFormValues';
 import {findVoyageForReport} from '../../../../core/voyage/voyageRules';
 import {voyageInputSchema, type VoyageRecord} from '../../../../core/voyage/voyageSchemas';
-import {useRecentReports} from '../../../api/cachedQueries';
 import {useDeleteVoyageMutation, type Vessel} from '../../../api/generated';
 import {Button} from '../../../components/Button';
 import {FormScreen} from '../../../components/form/FormScreen';
@@ -44,7 +44,6 @@ export function VoyageForm(props: VoyageFormProps): ReactElement {
   const {vessel, voyages, voyage, previousVoyageId, isClosing} = props;
   const {createId, playSuccessHaptic} = useDevice();
   const {queue} = useSync();
-  const recentReports = useRecentReports(vessel.id).data?.items ?? [];
   const leaveForm = usePortReportOffers(vessel.id);
   const deleteRecord = useRecordDeletion();
   const [deleteOnServer] = useDeleteVoyageMutation();
@@ -65,6 +64,7 @@ export function VoyageForm(props: VoyageFormProps): ReactElement {
     }),
   });
   const releaseGuard = useDiscardGuard(form.formState.isDirty);
+  const {findReportAt, offerReportMoves} = usePortReportMoves(vessel.id, edit?.record);
 
   async function queueVoyages(record: VoyageRecord, closedVoyage?: VoyageRecord): Promise<void> {
     const earlierVoyage = voyages.find(other => other.record.id === closedVoyage?.id);
@@ -74,13 +74,6 @@ export function VoyageForm(props: VoyageFormProps): ReactElement {
       await queue.saveVoyage(closedVoyage, base);
     }
     await queue.saveVoyage(record, edit ? resolveEditBase(edit.base, voyage?.stored) : null);
-  }
-
-  function hasReportAt(time: string): boolean {
-    const queuedReports = queue.items.flatMap(item =>
-      item.kind === 'noonReport' ? item.record : [],
-    );
-    return [...recentReports, ...queuedReports].some(report => report.reportTime === time);
   }
 
   async function saveVoyage(record: VoyageRecord): Promise<void> {
@@ -94,7 +87,8 @@ export function VoyageForm(props: VoyageFormProps): ReactElement {
       });
       playSuccessHaptic();
       releaseGuard();
-      await leaveForm(offers.filter(offer => !hasReportAt(offer.reportTime)));
+      await offerReportMoves(record);
+      await leaveForm(offers.filter(offer => !findReportAt(offer.reportTime)));
     }
   }
 
@@ -114,8 +108,8 @@ export function VoyageForm(props: VoyageFormProps): ReactElement {
       subtitle={edit ? `${vessel.name} · ${formatRoute(edit.record)}` : vessel.name}
       footer={<Button label="Save voyage" onPress={form.handleSubmit(saveVoyage)} />}>
       <EditFailureNotice item={voyage?.queueItem} conflictingChanges={edit?.conflictingChanges} />
-      <EarlierVoyageCard voyages={records} />
       {!isClosing && <DepartureCard voyages={records} />}
+      <EarlierVoyageCard voyages={records} shipType={vessel.shipType} />
       <ArrivalCard voyages={records} shipType={vessel.shipType} />
       {isClosing && <DepartureCard voyages={records} />}
       {voyage && !isClosing && (

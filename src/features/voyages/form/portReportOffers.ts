@@ -22,7 +22,7 @@ export function listPortReportOffers(save: VoyageSave): PortReportOffer[] {
   if (!before && previousArrivalTime && isBefore(previousArrivalTime, after.departureTime)) {
     offers.push({kind: 'departure', reportTime: after.departureTime});
   }
-  if (before?.arrivalTime === null && after.arrivalTime) {
+  if (!before?.arrivalTime && after.arrivalTime) {
     offers.push({kind: 'arrival', reportTime: after.arrivalTime});
   }
   return offers;

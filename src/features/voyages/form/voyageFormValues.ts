@@ -12,9 +12,10 @@ export interface VoyageFormValues extends Omit<VoyageRecord, 'arrivalPort'> {
   arrivalPort: Port;
   /** Closes an earlier voyage that is still open. */
   previousArrivalTime: string | null;
+  isPreviousArrivalPortOfCall: boolean;
 }
 
-const EMPTY_PORT: Port = {name: '', countryCode: '', isEuPort: false};
+export const EMPTY_PORT: Port = {name: '', countryCode: '', isEuPort: false};
 
 /** `voyages` is newest first. A voyage that goes between two others starts out filling the gap. */
 export function createNewVoyageValues(
@@ -37,6 +38,7 @@ export function createNewVoyageValues(
     isArrivalPortOfCall: true,
     etsExemption: null,
     previousArrivalTime: null,
+    isPreviousArrivalPortOfCall: previousVoyage?.isArrivalPortOfCall ?? true,
   };
 }
 
@@ -50,6 +52,7 @@ export function createVoyageEditValues(voyage: VoyageRecord, isClosing: boolean)
     arrivalPort: voyage.arrivalPort ?? EMPTY_PORT,
     arrivalTime: voyage.arrivalTime ?? (isClosing ? getDefaultArrival(voyage) : null),
     previousArrivalTime: null,
+    isPreviousArrivalPortOfCall: true,
   };
 }
 
@@ -74,8 +77,19 @@ export function closeEarlierVoyage(
   voyages: readonly VoyageRecord[],
 ): VoyageRecord | undefined {
   const voyage = findEarlierOpenVoyage(values, voyages);
+  if (!voyage) {
+    return undefined;
+  }
   const arrivalPort = {...values.departurePort, name: values.departurePort.name.trim()};
-  return voyage && {...voyage, arrivalPort, arrivalTime: values.previousArrivalTime};
+  const isDiverted = voyage.arrivalPort !== null && voyage.arrivalPort.name !== arrivalPort.name;
+  return {
+    ...voyage,
+    arrivalPort,
+    arrivalTime: values.previousArrivalTime,
+    isArrivalPortOfCall: values.isPreviousArrivalPortOfCall,
+    // An exemption belongs to the planned route.
+    etsExemption: isDiverted ? null : voyage.etsExemption,
+  };
 }
 
 function validatePreviousArrival(
