@@ -14,7 +14,7 @@ import {BottomBar, Screen} from '../components/Screen';
 import {ScreenHeader} from '../components/ScreenHeader';
 import {ComplianceTab} from '../features/compliance/ComplianceTab';
 import {NoonReportsTab} from '../features/noonReports/NoonReportsTab';
-import {useHasReportDraft} from '../features/noonReports/useHasReportDraft';
+import {useReportDraftParams} from '../features/noonReports/useReportDraftParams';
 import {useCurrentUser} from '../features/session/sessionContext';
 import {PlaceholderScreen} from '../features/syncStatus/QueryPlaceholder';
 import {useCanAddRecords} from '../features/vessels/useCanAddRecords';
@@ -32,7 +32,7 @@ export function VesselDetailScreen({route, navigation}: ScreenProps<'VesselDetai
   const {data: vessel, error} = useVessel(vesselId);
   const {data: voyages = []} = useVoyages(vesselId);
   const canAdd = useCanAddRecords(vessel);
-  const hasDraft = useHasReportDraft(vesselId);
+  const draftParams = useReportDraftParams(vesselId);
   const [activeTab, setActiveTab] = useState(initialTab);
   if (!vessel) {
     return <PlaceholderScreen title="Vessel" error={error} />;
@@ -43,9 +43,9 @@ export function VesselDetailScreen({route, navigation}: ScreenProps<'VesselDetai
   const currentVoyage = voyages[0]?.record;
   const identity = `${vessel.isArchived ? 'Archived · ' : ''}${formatVesselIdentity(vessel)}`;
   const addReport = {
-    icon: hasDraft ? FilePen : Plus,
-    accessibilityLabel: hasDraft ? 'Finish your draft report' : 'Add noon report',
-    onPress: () => navigation.navigate('NoonReportForm', {vesselId}),
+    icon: draftParams ? FilePen : Plus,
+    accessibilityLabel: draftParams ? 'Finish your draft report' : 'Add noon report',
+    onPress: () => navigation.navigate('NoonReportForm', draftParams ?? {vesselId}),
   };
 
   return (

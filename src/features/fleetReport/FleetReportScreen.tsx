@@ -5,6 +5,7 @@ import {FleetExportSheet} from './FleetExportSheet';
 import {FleetTableHeader, FleetTableRow} from './FleetTableRows';
 import {RatingDistributionCard} from './RatingDistributionCard';
 import {DEFAULT_SORT, type FleetSort, sortFleetRows} from './fleetTable';
+import {getCurrentTime} from '../../../core/common/time';
 import {useFleetReport, useVessels} from '../../api/cachedQueries';
 import type {FleetReport} from '../../api/generated';
 import {CardSegment} from '../../components/Card';
@@ -19,6 +20,7 @@ import {YearPicker} from '../../components/YearPicker';
 import {useSync} from '../../sync/SyncContext';
 import {formatNumber} from '../../utils/numberFormat';
 import {getCurrentYear} from '../../utils/timeFormat';
+import {getDefaultYear} from '../compliance/defaultYear';
 import {NO_DATA_TEXT} from '../resultTexts/statusText';
 import {QueryPlaceholder} from '../syncStatus/QueryPlaceholder';
 import {SyncBanner} from '../syncStatus/SyncBanner';
@@ -57,17 +59,23 @@ function FleetReportList({report, ...sortProps}: FleetReportListProps): ReactEle
 
 export function FleetReportScreen(): ReactElement {
   const {refreshData} = useSync();
-  const [year, setYear] = useState(getCurrentYear);
+  const [chosenYear, setYear] = useState<number>();
   const [sort, setSort] = useState(DEFAULT_SORT);
   const [isExportOpen, setIsExportOpen] = useState(false);
   const {data: vessels = []} = useVessels();
+  const currentYear = getCurrentYear();
+  const firstYear = Math.min(
+    currentYear,
+    ...vessels.map(vessel => vessel.firstDataYear ?? currentYear),
+  );
+  const year =
+    chosenYear ?? getDefaultYear({firstDataYear: firstYear, lockedYears: []}, getCurrentTime());
   const {data, error} = useFleetReport(year);
   const report = useMemo(
     () => data && {...data, vessels: sortFleetRows(data.vessels, sort)},
     [data, sort],
   );
   const hasData = report !== undefined && report.vessels.some(row => row.hasData);
-  const firstYear = Math.min(year, ...vessels.map(vessel => vessel.firstDataYear ?? year));
 
   return (
     <Screen>

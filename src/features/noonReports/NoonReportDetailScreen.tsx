@@ -25,7 +25,7 @@ import {useSync} from '../../sync/SyncContext';
 import {selectQueueItems} from '../../sync/queueSlice';
 import {formatPersonName} from '../../utils/labels';
 import {formatHours, formatNumber, formatTonnes} from '../../utils/numberFormat';
-import {type ScreenProps, useRootNavigation} from '../../utils/routes';
+import {closeScreen, type ScreenProps, useRootNavigation} from '../../utils/routes';
 import {useAppSelector} from '../../utils/storeHooks';
 import {formatDateTime, formatFullDateTime} from '../../utils/timeFormat';
 import {RecordHistory} from '../auditLog/RecordHistory';
@@ -73,7 +73,7 @@ function ReportDetail({vessel, report}: {vessel: Vessel; report: ReportResult}):
   async function deleteReport(): Promise<void> {
     const description = `the report of ${formatDateTime(record.reportTime)}`;
     if (await deleteRecord({local: report, description, deleteOnServer})) {
-      navigation.goBack();
+      closeScreen(navigation);
     }
   }
 

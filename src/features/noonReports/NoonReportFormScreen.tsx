@@ -2,8 +2,8 @@ import Plus from 'lucide-react-native/icons/plus';
 import type {ReactElement} from 'react';
 
 import {ReportForm, type ReportSubject} from './form/ReportForm';
+import {getNextReportTime} from './form/defaultReportTime';
 import {getDraftKey} from './form/reportDrafts';
-import {getDefaultReportTime} from './form/reportPrefill';
 import {findSurroundings} from './form/useReportContext';
 import {useReportDraft} from './form/useReportDraft';
 import {useReport, useReports} from './useReports';
@@ -95,7 +95,7 @@ export function NoonReportFormScreen({
   }
   const reportTime =
     params.reportTime ??
-    getDefaultReportTime(currentVoyage, {
+    getNextReportTime(currentVoyage, {
       voyages,
       reportTimes: reports.map(report => report.reportTime),
       lockedYears: vessel.lockedYears,

@@ -61,7 +61,10 @@ export function listReportResults(log: LocalLog): ReportResult[] {
     const voyage = findVoyageForReport(voyageRecords, report.reportTime);
     const isPreviousLoaded =
       !hasOlderReports || (oldestLoadedTime && isBefore(oldestLoadedTime, report.reportTime));
-    const previousReport = reports[index + 1]?.record;
+    const previousReport = reports.find(
+      ({record}, otherIndex) =>
+        otherIndex > index && isBefore(record.reportTime, report.reportTime),
+    )?.record;
     return voyage && isPreviousLoaded
       ? {...result, findings: collectReportFindings({report, previousReport, voyage})}
       : result;

@@ -12,7 +12,7 @@ import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {BottomBar, Screen, ScrollContent} from '../../components/Screen';
 import {ScreenHeader} from '../../components/ScreenHeader';
-import {useRootNavigation} from '../../utils/routes';
+import {closeScreen, useRootNavigation} from '../../utils/routes';
 import {LockStateNotices} from '../compliance/ResultNotices';
 import {OfflineNotice} from '../syncStatus/OfflineNotice';
 
@@ -43,7 +43,7 @@ export function LockConfirmation({
         description: `${year} is not locked yet. Review them, then lock it.`,
       });
     } else if (await submitLock({vesselId, year, isLocked: true})) {
-      navigation.goBack();
+      closeScreen(navigation);
     }
   }
 

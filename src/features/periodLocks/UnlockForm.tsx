@@ -12,7 +12,7 @@ import {FormScreen} from '../../components/form/FormScreen';
 import {TextField} from '../../components/form/TextField';
 import {useDiscardGuard} from '../../components/form/useDiscardGuard';
 import {createFormResolver} from '../../utils/formResolver';
-import {useRootNavigation} from '../../utils/routes';
+import {closeScreen, useRootNavigation} from '../../utils/routes';
 import {LockStateNotices} from '../compliance/ResultNotices';
 import {OfflineNotice} from '../syncStatus/OfflineNotice';
 
@@ -39,7 +39,7 @@ export function UnlockForm({compliance}: {compliance: Compliance}): ReactElement
   async function unlockYear(lockInput: LockInput): Promise<void> {
     if (await submitLock(lockInput)) {
       releaseGuard();
-      navigation.goBack();
+      closeScreen(navigation);
     }
   }
 

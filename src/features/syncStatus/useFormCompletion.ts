@@ -4,7 +4,7 @@ import type {QueryError} from '../../api/failure';
 import {showFailureToast} from '../../api/failureMessages';
 import {useDiscardGuard} from '../../components/form/useDiscardGuard';
 import {useDevice} from '../../device/DeviceServices';
-import {useRootNavigation} from '../../utils/routes';
+import {closeScreen, useRootNavigation} from '../../utils/routes';
 
 export interface SaveResult {
   error?: QueryError;
@@ -34,10 +34,7 @@ export function useFormCompletion(
     if (!result.error) {
       playSuccessHaptic();
       releaseGuard();
-      // The user may have closed the form while the request was in flight.
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeScreen(navigation);
     }
   };
 }

@@ -7,7 +7,13 @@ import type {
   VesselInput,
 } from '../../../core/vessel/vesselSchemas';
 import type {Vessel, VesselPatch} from '../../api/generated';
-import {type DecimalSeparator, formatNumberInput, readNumberInput} from '../../utils/numberParsing';
+import {
+  type DecimalSeparator,
+  formatLargeNumberInput,
+  formatNumberInput,
+  readLargeNumberInput,
+  readNumberInput,
+} from '../../utils/numberParsing';
 
 export interface VesselFormValues {
   name: string;
@@ -38,15 +44,15 @@ export function createVesselFormValues(
     name: vessel?.name ?? '',
     imoNumber: vessel?.imoNumber ?? '',
     shipType: vessel?.shipType ?? null,
-    deadweightTonnes: formatNumberInput(vessel?.deadweightTonnes, separator),
-    grossTonnage: formatNumberInput(vessel?.grossTonnage, separator),
+    deadweightTonnes: formatLargeNumberInput(vessel?.deadweightTonnes, separator),
+    grossTonnage: formatLargeNumberInput(vessel?.grossTonnage, separator),
     flagCountryCode: vessel?.flagCountryCode ?? '',
     buildYear: formatNumberInput(vessel?.buildYear, separator),
     fuelTypes: vessel?.fuelTypes ?? ['HFO', 'MDO_MGO'],
     photoIds: vessel?.photoId ? [vessel.photoId] : [],
-    netTonnage: formatNumberInput(vessel?.netTonnage, separator),
-    mainEnginePowerKw: formatNumberInput(vessel?.mainEnginePowerKw, separator),
-    auxiliaryEnginePowerKw: formatNumberInput(vessel?.auxiliaryEnginePowerKw, separator),
+    netTonnage: formatLargeNumberInput(vessel?.netTonnage, separator),
+    mainEnginePowerKw: formatLargeNumberInput(vessel?.mainEnginePowerKw, separator),
+    auxiliaryEnginePowerKw: formatLargeNumberInput(vessel?.auxiliaryEnginePowerKw, separator),
     attainedEedi: formatNumberInput(vessel?.attainedEedi, separator),
     attainedEexi: formatNumberInput(vessel?.attainedEexi, separator),
     iceClass: vessel?.iceClass ?? null,
@@ -76,12 +82,12 @@ export function buildVesselInput(values: VesselFormValues, separator: DecimalSep
     ...otherValues,
     ...(values.fuelTypes.includes(LNG_FUEL_TYPE) ? engineTypes : {}),
     photoId: values.photoIds[0] ?? null,
-    deadweightTonnes: readNumberInput(values.deadweightTonnes, separator),
-    grossTonnage: readNumberInput(values.grossTonnage, separator),
+    deadweightTonnes: readLargeNumberInput(values.deadweightTonnes, separator),
+    grossTonnage: readLargeNumberInput(values.grossTonnage, separator),
     buildYear: readNumberInput(values.buildYear, separator),
-    netTonnage: readNumberInput(values.netTonnage, separator),
-    mainEnginePowerKw: readNumberInput(values.mainEnginePowerKw, separator),
-    auxiliaryEnginePowerKw: readNumberInput(values.auxiliaryEnginePowerKw, separator),
+    netTonnage: readLargeNumberInput(values.netTonnage, separator),
+    mainEnginePowerKw: readLargeNumberInput(values.mainEnginePowerKw, separator),
+    auxiliaryEnginePowerKw: readLargeNumberInput(values.auxiliaryEnginePowerKw, separator),
     attainedEedi: readNumberInput(values.attainedEedi),
     attainedEexi: readNumberInput(values.attainedEexi),
   };

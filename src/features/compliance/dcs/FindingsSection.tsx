@@ -13,7 +13,7 @@ import {
   groupFindings,
 } from './findingGroups';
 import type {Finding} from '../../../../core/noonReport/findingSchemas';
-import {useFuelNames} from '../../../api/cachedQueries';
+import {useFuelNames, useVessel} from '../../../api/cachedQueries';
 import type {Compliance} from '../../../api/generated';
 import {TextButton} from '../../../components/Button';
 import {ListCard} from '../../../components/Card';
@@ -26,6 +26,7 @@ import {useRootNavigation} from '../../../utils/routes';
 import {describeFinding, FINDING_KINDS} from '../../noonReports/findingTexts';
 import {useMissingRecordAction} from '../../noonReports/useMissingRecordAction';
 import {useCurrentUser} from '../../session/sessionContext';
+import {useCanAddRecords} from '../../vessels/useCanAddRecords';
 
 const MAX_UNGROUPED_COUNT = 6;
 const GROUP_PAGE_SIZE = 10;
@@ -72,6 +73,7 @@ export function FindingsSection({compliance}: {compliance: Compliance}): ReactEl
   const {vesselId, year, isLocked, findings, dcs} = compliance;
   const navigation = useRootNavigation();
   const user = useCurrentUser();
+  const canAdd = useCanAddRecords(useVessel(compliance.vesselId).data);
   const getFuelName = useFuelNames();
   const getMissingRecordAction = useMissingRecordAction(vesselId);
   const isGrouped = findings.length > MAX_UNGROUPED_COUNT;
@@ -96,7 +98,7 @@ export function FindingsSection({compliance}: {compliance: Compliance}): ReactEl
   return (
     <>
       <SectionHeader
-        title={describeFindingsPurpose(user, isLocked)}
+        title={findings.length > 0 ? describeFindingsPurpose(user, isLocked) : 'Checks'}
         detail={findings.length > 0 ? formatNumber(findings.length) : undefined}
       />
       {findings.length === 0 ? (
@@ -111,7 +113,7 @@ export function FindingsSection({compliance}: {compliance: Compliance}): ReactEl
         </ListCard>
       )}
       {hasYearEnded(compliance) && !dcs.isYearEndCovered && (
-        <YearEndNotice compliance={compliance} />
+        <YearEndNotice compliance={compliance} canAddReport={canAdd && !isLocked} />
       )}
     </>
   );

@@ -27,7 +27,8 @@ import {explainImbalance} from '../findingTexts';
 export interface FuelProps {
   fuelIndex: number;
   fuelType: string;
-  previousReport: NoonReportRecord | undefined;
+  /** The vessel's reports before this one, newest first. */
+  earlierReports: readonly NoonReportRecord[];
 }
 
 function useTypedFuel(fuelIndex: number): ReportFuel | null {
@@ -39,7 +40,7 @@ function useTypedFuel(fuelIndex: number): ReportFuel | null {
 export function ExpectedRobHint({
   fuelIndex,
   fuelType,
-  previousReport,
+  earlierReports: [previousReport],
 }: FuelProps): ReactElement | null {
   const fuel = useTypedFuel(fuelIndex);
   const openingTonnes = findRobTonnes(previousReport, fuelType);
@@ -54,20 +55,24 @@ export function ExpectedRobHint({
   return <Caption>Expected {formatTonnes(expectedTonnes)} t</Caption>;
 }
 
-/** The fuel's main consumer in the previous report, if that had the same status. */
-function getLikelyConsumer({fuelType, previousReport}: FuelProps, status: ReportStatus): Consumer {
-  const consumptions = previousReport?.status === status ? previousReport.fuelConsumptions : [];
+/** The fuel's main consumer in the latest report with the same status. */
+function getLikelyConsumer(
+  {fuelType, fuelIndex, earlierReports}: FuelProps,
+  status: ReportStatus,
+): Consumer {
+  const consumptions =
+    earlierReports.find(report => report.status === status)?.fuelConsumptions ?? [];
   const [largest] = consumptions
     .filter(consumption => consumption.fuelType === fuelType)
     .sort((left, right) => right.tonnes - left.tonnes);
-  const isMainEngineFuel =
-    status === 'at_sea' && !consumptions.some(({consumer}) => consumer === 'main_engine');
+  const isMainEngineFuel = status === 'at_sea' && (fuelIndex === 0 || fuelType !== 'MDO_MGO');
   return largest?.consumer ?? (isMainEngineFuel ? 'main_engine' : 'auxiliary_engine');
 }
 
 /** Offers the calculated consumption when only the ROB is typed, and otherwise warns of an imbalance. */
 export function FuelBalanceNotice(props: FuelProps): ReactElement | null {
-  const {fuelIndex, fuelType, previousReport} = props;
+  const {fuelIndex, fuelType} = props;
+  const [previousReport] = props.earlierReports;
   const {decimalSeparator} = useDevice();
   const {setValue} = useFormContext<ReportFormValues>();
   const status = useWatch<ReportFormValues, 'status'>({name: 'status'});

@@ -25,7 +25,8 @@ const FIELD_LABELS: Record<FuelFieldName, string> = {
 };
 
 export function FuelCard(props: FuelProps): ReactElement {
-  const {fuelIndex, fuelType, previousReport} = props;
+  const {fuelIndex, fuelType} = props;
+  const [previousReport] = props.earlierReports;
   const {getChartColor} = useTheme();
   const fuelName = useFuelNames()(fuelType);
   const initialValues = useFormContext<ReportFormValues>().getValues(`fuels.${fuelIndex}`);

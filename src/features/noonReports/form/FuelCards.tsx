@@ -14,9 +14,9 @@ import {buildFuelOptions, FuelGradeNotice} from '../../vessels/fuelOptions';
 
 /** One card for each fuel. An officer can add a fuel that the vessel does not list, also offline. */
 export function FuelCards({
-  previousReport,
+  earlierReports,
 }: {
-  previousReport: NoonReportRecord | undefined;
+  earlierReports: readonly NoonReportRecord[];
 }): ReactElement {
   const {decimalSeparator} = useDevice();
   const {fields: fuels, append} = useFieldArray<ReportFormValues, 'fuels'>({name: 'fuels'});
@@ -32,7 +32,7 @@ export function FuelCards({
           key={id}
           fuelIndex={fuelIndex}
           fuelType={fuelType}
-          previousReport={previousReport}
+          earlierReports={earlierReports}
         />
       ))}
       {otherFactors.length > 0 && fuels.length < MAX_VESSEL_FUEL_COUNT && (

@@ -24,6 +24,7 @@ export function PrefillUpdater({surroundings}: {surroundings: ReportSurroundings
     status: getPrefilledStatus(surroundings),
   };
   const appliedPrefillRef = useRef(prefill);
+  const hadPreviousReportRef = useRef(surroundings.previousReport !== undefined);
   const editedNamesRef = useRef(new Set<string>());
 
   useEffect(
@@ -44,6 +45,15 @@ export function PrefillUpdater({surroundings}: {surroundings: ReportSurroundings
       if (isUntouched && JSON.stringify(prefill[name]) !== appliedJson) {
         setValue(name, prefill[name]);
         clearErrors(name);
+      }
+    }
+    // An old report's predecessor can load after the degrees are typed, and still sets the hemispheres.
+    if (surroundings.previousReport && !hadPreviousReportRef.current) {
+      hadPreviousReportRef.current = true;
+      for (const axis of ['latitude', 'longitude'] as const) {
+        if (prefill[axis].isNegative) {
+          setValue(axis, {...getValues(axis), isNegative: true});
+        }
       }
     }
     appliedPrefillRef.current = prefill;

@@ -138,7 +138,7 @@ export function ReportForm(props: ReportFormProps): ReactElement {
       )}
       <TimeCard context={context} lockedYears={vessel.lockedYears} />
       <NavigationCard surroundings={context} />
-      <FuelCards previousReport={previousReport} />
+      <FuelCards earlierReports={context.earlierReports} />
       <LiveFindings section="fuelTotal" surroundings={context} />
       <Card>
         <CardHeader title="Photos and remarks" />

@@ -2,8 +2,8 @@ import {type ReactElement, useState} from 'react';
 import {useFormContext} from 'react-hook-form';
 
 import {LiveFindings} from './LiveFindings';
+import {getDefaultReportTime} from './defaultReportTime';
 import type {ReportFormValues} from './reportFormValues';
-import {getDefaultReportTime} from './reportPrefill';
 import type {ReportContext} from './useReportContext';
 import {Card} from '../../../components/Card';
 import {OptionSheet} from '../../../components/OptionSheet';

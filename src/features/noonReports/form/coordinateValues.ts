@@ -60,8 +60,9 @@ export function readCoordinate(values: CoordinateValues, axis: Axis): Coordinate
   return {value: values.isNegative ? -magnitude : magnitude};
 }
 
-/** Moves a minus sign that was pasted into the degrees to the hemisphere. */
+/** Moves a minus sign that was pasted into the degrees to the hemisphere. Decimals replace the minutes. */
 export function changeDegrees(values: CoordinateValues, text: string): CoordinateValues {
   const degrees = text.replace(/^\s*[-−]+/, '');
-  return {...values, degrees, isNegative: values.isNegative || degrees !== text};
+  const minutes = /[.,]/.test(degrees) ? '' : values.minutes;
+  return {degrees, minutes, isNegative: values.isNegative || degrees !== text};
 }

@@ -1,11 +1,12 @@
 import type {ReportFormValues} from './reportFormValues';
 import type {NoonReportRecord} from '../../../../core/noonReport/noonReportSchemas';
-import type {KeyValueStorage} from '../../../device/DeviceServices';
-import {parseVersioned, serializeVersioned} from '../../../device/storageEntries';
+import type {EnumerableStorage, KeyValueStorage} from '../../../device/DeviceServices';
+import {parseVersioned, readEntries, serializeVersioned} from '../../../device/storageEntries';
 import type {RecordBase} from '../../../sync/queueItems';
 import type {RootStackParams} from '../../../utils/routes';
 
 const FORMAT_VERSION = 1;
+const NEXT_REPORT_NAME = 'new';
 
 export interface ReportDraft {
   savedAt: string;
@@ -14,9 +15,30 @@ export interface ReportDraft {
   base: RecordBase<NoonReportRecord> | null;
 }
 
+function getKeyPrefix(userId: string, vesselId: string): string {
+  return `draft/${userId}/${vesselId}/`;
+}
+
 /** A user has one draft for each vessel's next report, each edited report and each missing report. */
 export function getDraftKey(userId: string, params: RootStackParams['NoonReportForm']): string {
-  return `draft/${userId}/${params.vesselId}/${params.reportId ?? params.reportTime ?? 'new'}`;
+  return (
+    getKeyPrefix(userId, params.vesselId) +
+    (params.reportId ?? params.reportTime ?? NEXT_REPORT_NAME)
+  );
+}
+
+/** Returns the form parameters of the vessel's earliest draft that is not an edit. */
+export async function findNewReportDraft(
+  storage: EnumerableStorage,
+  userId: string,
+  vesselId: string,
+): Promise<RootStackParams['NoonReportForm'] | null> {
+  const entries = await readEntries(storage, getKeyPrefix(userId, vesselId));
+  const [name] = [...entries]
+    .filter(([, json]) => parseVersioned<ReportDraft>(FORMAT_VERSION, json)?.base === null)
+    .map(([entryName]) => entryName)
+    .sort();
+  return name ? {vesselId, reportTime: name === NEXT_REPORT_NAME ? undefined : name} : null;
 }
 
 export async function readDraft(

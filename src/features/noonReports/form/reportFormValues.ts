@@ -8,7 +8,9 @@ import {
 } from '../../../../core/noonReport/noonReportSchemas';
 import {
   type DecimalSeparator,
+  formatLargeNumberInput,
   formatNumberInput,
+  readLargeNumberInput,
   readNumberInput,
 } from '../../../utils/numberParsing';
 import {listReportFuelTypes} from '../reportFuelTypes';
@@ -72,8 +74,8 @@ export function createReportEditValues(
     longitude: createCoordinateValues(report.longitude, separator),
     distanceNm: formatNumberInput(report.distanceNm, separator),
     hoursSteamed: formatNumberInput(report.hoursSteamed, separator),
-    cargoTonnes: formatNumberInput(report.cargoTonnes, separator),
-    shorePowerKwh: formatNumberInput(report.shorePowerKwh, separator),
+    cargoTonnes: formatLargeNumberInput(report.cargoTonnes, separator),
+    shorePowerKwh: formatLargeNumberInput(report.shorePowerKwh, separator),
     fuels: createFuelValues(vesselFuelTypes, report, separator),
     photoIds: report.photoIds,
     remarks: report.remarks ?? '',
@@ -152,8 +154,8 @@ export function buildReportInput(
     longitude: readCoordinate(values.longitude, 'longitude').value,
     distanceNm: readNumber(values.distanceNm),
     hoursSteamed: readNumber(values.hoursSteamed),
-    cargoTonnes: readNumber(values.cargoTonnes),
-    shorePowerKwh: readNumber(values.shorePowerKwh),
+    cargoTonnes: readLargeNumberInput(values.cargoTonnes, separator),
+    shorePowerKwh: readLargeNumberInput(values.shorePowerKwh, separator),
     photoIds: values.photoIds,
     remarks: values.remarks.trim() || null,
   };

@@ -1,4 +1,5 @@
-import {getDefaultReportTime, getPrefilledStatus, getPrefilledValues} from './reportPrefill';
+import {getDefaultReportTime, getNextReportTime} from './defaultReportTime';
+import {getPrefilledStatus, getPrefilledValues} from './reportPrefill';
 import {buildReport, buildVoyage} from '../../../../core/testing/builders';
 
 const formatMarchTime = dayAndTime => `2026-03-${dayAndTime}:00.000Z`;
@@ -16,6 +17,20 @@ const openVoyage = buildVoyage({
 
 describe('getDefaultReportTime', () => {
   it.each([
+    [
+      'the next noon after a departure report',
+      openVoyage,
+      ['10T06:00', '09T13:00'],
+      '15T08:00',
+      '10T13:00',
+    ],
+    [
+      'the next noon after an arrival report',
+      closedVoyage,
+      ['08T06:00', '07T12:00'],
+      '15T08:00',
+      '08T12:00',
+    ],
     ['24 h after the previous report', openVoyage, ['11T12:00'], '15T08:00', '12T12:00'],
     [
       'the current minute before 24 h have passed',
@@ -71,6 +86,19 @@ describe('getDefaultReportTime', () => {
         currentMinute,
       }),
     ).toBe(currentMinute);
+  });
+});
+
+describe('getNextReportTime', () => {
+  it('continues the log in an earlier voyage', () => {
+    const context = {
+      voyages: [openVoyage, closedVoyage],
+      reportTimes: [formatMarchTime('02T12:00')],
+      lockedYears: [],
+      currentMinute: formatMarchTime('15T08:00'),
+    };
+
+    expect(getNextReportTime(openVoyage, context)).toBe(formatMarchTime('03T12:00'));
   });
 });
 

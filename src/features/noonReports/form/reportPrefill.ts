@@ -1,71 +1,20 @@
 import {type CoordinateValues, createCoordinateValues} from './coordinateValues';
 import {createFuelValues, type ReportFormValues} from './reportFormValues';
-import {MAX_FUTURE_HOURS} from '../../../../core/common/fieldSchemas';
 import {roundToDecimals} from '../../../../core/common/numbers';
-import {
-  addHours,
-  calculateElapsedHours,
-  getUtcYear,
-  isBefore,
-  parseUtc,
-} from '../../../../core/common/time';
+import {calculateElapsedHours, isBefore} from '../../../../core/common/time';
 import {
   MAX_HOURS_STEAMED,
   type NoonReportRecord,
   type ReportStatus,
 } from '../../../../core/noonReport/noonReportSchemas';
-import {findVoyageForReport, sortVoyages} from '../../../../core/voyage/voyageRules';
 import type {VoyageRecord} from '../../../../core/voyage/voyageSchemas';
-import {type DecimalSeparator, formatNumberInput} from '../../../utils/numberParsing';
-import {getLaterTime} from '../../../utils/timeFormat';
+import {
+  type DecimalSeparator,
+  formatLargeNumberInput,
+  formatNumberInput,
+} from '../../../utils/numberParsing';
 
 const HOURS_PER_DAY = 24;
-
-export interface ReportTimeContext {
-  voyages: readonly VoyageRecord[];
-  /** The times of the vessel's reports, newest first. */
-  reportTimes: readonly string[];
-  lockedYears: readonly number[];
-  currentMinute: string;
-}
-
-function addMinutes(time: string, minutes: number): string {
-  return parseUtc(time).add(minutes, 'minute').startOf('minute').toISOString();
-}
-
-/**
- * Returns 24 h after the previous report if that has passed and lies in `voyage`, and otherwise the
- * latest free minute in `voyage`.
- */
-export function getDefaultReportTime(voyage: VoyageRecord, context: ReportTimeContext): string {
-  const {voyages, reportTimes, lockedYears, currentMinute} = context;
-  const nextVoyage = sortVoyages(voyages).find(other =>
-    isBefore(voyage.departureTime, other.departureTime),
-  );
-  const endTime = nextVoyage?.departureTime ?? addHours(currentMinute, MAX_FUTURE_HOURS);
-  const previousTime = reportTimes.find(time => !isBefore(endTime, time));
-
-  const nextDayTime = previousTime && addHours(previousTime, HOURS_PER_DAY);
-  if (
-    nextDayTime &&
-    !isBefore(currentMinute, nextDayTime) &&
-    findVoyageForReport(voyages, nextDayTime)?.id === voyage.id &&
-    !lockedYears.includes(getUtcYear(nextDayTime))
-  ) {
-    return nextDayTime;
-  }
-
-  const earliestTime = addMinutes(
-    getLaterTime(voyage.departureTime, previousTime ?? voyage.departureTime),
-    1,
-  );
-  const preferredTime = getLaterTime(currentMinute, earliestTime);
-  let time = isBefore(endTime, preferredTime) ? endTime : preferredTime;
-  while (reportTimes.includes(time)) {
-    time = addMinutes(time, -1);
-  }
-  return time;
-}
 
 /** What a report at `reportTime` follows on from. */
 export interface ReportSurroundings {
@@ -126,7 +75,7 @@ export function getPrefilledValues(
     longitude: prefillCoordinate(previousReport?.longitude),
     distanceNm: isAtSea ? '' : '0',
     hoursSteamed: formatNumberInput(isAtSea ? getHoursAtSea(surroundings) : 0, separator),
-    cargoTonnes: formatNumberInput(previousReport?.cargoTonnes ?? 0, separator),
+    cargoTonnes: formatLargeNumberInput(previousReport?.cargoTonnes ?? 0, separator),
   };
 }
 

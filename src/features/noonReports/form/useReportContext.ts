@@ -18,6 +18,15 @@ export interface ReportContext extends ReportSurroundings {
   voyages: VoyageRecord[];
   /** The times of the vessel's other known reports, newest first. */
   reportTimes: string[];
+  /** The known reports before this one, newest first. */
+  earlierReports: NoonReportRecord[];
+}
+
+function listEarlierReports(
+  reports: readonly NoonReportRecord[],
+  time: string,
+): NoonReportRecord[] {
+  return sortReports(reports.filter(report => isBefore(report.reportTime, time))).reverse();
 }
 
 export function findSurroundings(
@@ -27,9 +36,7 @@ export function findSurroundings(
 ): ReportSurroundings {
   return {
     reportTime,
-    previousReport: sortReports(reports).findLast(report =>
-      isBefore(report.reportTime, reportTime),
-    ),
+    previousReport: listEarlierReports(reports, reportTime)[0],
     voyage: findVoyageForReport(voyages, reportTime),
   };
 }
@@ -65,5 +72,6 @@ export function useReportContext(
     ...findSurroundings(reportTime, otherReports, voyages),
     voyages,
     reportTimes: otherReports.map(report => report.reportTime),
+    earlierReports: listEarlierReports(otherReports, reportTime),
   };
 }
