@@ -72,6 +72,10 @@ function getVoyageId(voyages: VoyageRecord[], reportTime: string): string {
 
 function assertAfterSentVoyage(company: Company, report: NoonReportRecord): void {
   const voyage = company.voyages.get(report.voyageId);
+  const isVoyageDeleted = !voyage && company.usedIds.has(report.voyageId);
+  if (isVoyageDeleted) {
+    return;
+  }
   if (voyage?.vesselId !== report.vesselId) {
     throw createFieldRefusal('voyageId', 'unknown_voyage');
   }

@@ -5,7 +5,6 @@ export const OLDER_PAGE_SIZE = 100;
 
 export interface Paging {
   hasNextPage: boolean;
-  isLoading: boolean;
   error: QueryError | undefined;
   loadNextPage: () => unknown;
 }
@@ -23,7 +22,6 @@ interface PagesQuery {
 
 export const NO_PAGING: Paging = {
   hasNextPage: false,
-  isLoading: false,
   error: undefined,
   loadNextPage: () => {},
 };
@@ -42,5 +40,5 @@ export function createPaging(query: PagesQuery, startQuery?: () => void): Paging
     return query.data ? query.fetchNextPage() : query.refetch();
   }
 
-  return {hasNextPage, isLoading: query.isFetching, error: query.error, loadNextPage};
+  return {hasNextPage, error: query.error, loadNextPage};
 }

@@ -26,7 +26,7 @@ it('starts from the cache with a retry banner', async () => {
   await app.restartApp();
   await openVessel();
 
-  expect(screen.getByText('Offline · showing saved data')).toBeOnTheScreen();
+  expect(screen.getByText('Offline')).toBeOnTheScreen();
   expect(screen.getByRole('button', {name: /300 nm/})).toBeOnTheScreen();
 });
 

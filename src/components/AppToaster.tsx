@@ -54,7 +54,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: radii.button,
     borderWidth: 1,
     borderColor: colors.border,
-    backgroundColor: colors.surface,
+    backgroundColor: colors.raisedSurface,
     boxShadow: '0 6px 20px rgba(7, 19, 31, 0.2)',
   },
   title: {

@@ -66,7 +66,7 @@ export function BottomBar({children}: {children: ReactNode}): ReactElement {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  screen: {flex: 1, overflow: 'hidden', backgroundColor: colors.background},
+  screen: {flex: 1, backgroundColor: colors.background},
   column: {flexGrow: 1, gap: 12},
   bottomBar: {
     gap: 8,

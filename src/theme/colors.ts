@@ -3,6 +3,7 @@ import type {CiiRating} from '../../core/cii/ciiSchemas';
 export const lightColors = {
   background: '#F2F5F8',
   surface: '#FFFFFF',
+  raisedSurface: '#FFFFFF',
   inset: '#EAEFF4',
   border: '#DCE3EA',
   text: '#0E2235',
@@ -33,6 +34,7 @@ export const darkColors: Colors = {
   ...lightColors,
   background: '#07131F',
   surface: '#102233',
+  raisedSurface: '#223A50',
   inset: '#1A3045',
   border: '#223A50',
   text: '#E8EFF5',

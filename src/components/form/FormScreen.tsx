@@ -1,5 +1,6 @@
 import type {ReactElement, ReactNode} from 'react';
 import {type FieldValues, FormProvider, type UseFormReturn} from 'react-hook-form';
+import {StyleSheet, View} from 'react-native';
 import {KeyboardToolbar, useKeyboardState} from 'react-native-keyboard-controller';
 
 import {FormScrollView} from './FormScrollView';
@@ -9,7 +10,12 @@ import {ScreenHeader} from '../ScreenHeader';
 
 /** Previous, Next and Done above the keyboard. It waits off screen, where a screen reader must skip it. */
 function FormToolbar(): ReactElement {
-  return <KeyboardToolbar aria-hidden={!useKeyboardState(state => state.isVisible)} />;
+  const isKeyboardVisible = useKeyboardState(state => state.isVisible);
+  return (
+    <View aria-hidden={!isKeyboardVisible} style={styles.toolbarArea}>
+      <KeyboardToolbar />
+    </View>
+  );
 }
 
 interface FormScreenProps<Values extends FieldValues, Output> {
@@ -39,3 +45,7 @@ export function FormScreen<Values extends FieldValues, Output>(
     </FormProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  toolbarArea: {position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'box-none'},
+});

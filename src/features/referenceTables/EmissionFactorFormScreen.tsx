@@ -9,9 +9,10 @@ import {
   type FactorFormOutput,
   factorFormSchema,
 } from './factors/factorFormValues';
-import {deriveFuelType, findDefaultFactor, isFuelNameInUse} from './factors/factorTable';
+import {deriveFuelType, findDefaultFactor} from './factors/factorTable';
 import {formatCo2Factor} from './parameterFormat';
 import {RECALCULATION_NOTE} from './versionTexts';
+import {isFuelNameTaken} from '../../../core/factors/factorSchemas';
 import {api} from '../../api/api';
 import {useFactorTable} from '../../api/cachedQueries';
 import {showFailureToast} from '../../api/failureMessages';
@@ -54,11 +55,11 @@ function FactorForm({factor}: {factor: EmissionFactor | undefined}): ReactElemen
     if (latestFactor?.version !== factor?.version) {
       return showFailureToast({code: 'version_conflict'});
     }
-    if (isFuelNameInUse(input.name, data.factors, factor?.fuelType)) {
-      return form.setError('name', {message: 'Another fuel has this name'}, {shouldFocus: true});
-    }
     const existingFuelTypes = data.factors.map(({fuelType}) => fuelType);
     const fuelType = factor?.fuelType ?? deriveFuelType(input.name, existingFuelTypes);
+    if (isFuelNameTaken(data.factors, {...input, fuelType})) {
+      return form.setError('name', {message: 'Another fuel has this name'}, {shouldFocus: true});
+    }
     const factorTableInput = {factors: [{...input, fuelType}]};
     completeForm(await updateFactors({factorTableInput}), factor ? 'Fuel saved' : 'Fuel added');
   }

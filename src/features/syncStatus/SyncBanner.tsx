@@ -39,8 +39,8 @@ export function useSyncSummary(): SyncSummary | null {
   }
   const waitingText = `${formatCount(items.length, 'item')} waiting`;
   if (!isReachable) {
-    const detail = items.length > 0 ? waitingText : 'showing saved data';
-    return {text: `Offline · ${detail}`, tone: 'warning', icon: CloudOff};
+    const text = items.length > 0 ? `Offline · ${waitingText}` : 'Offline';
+    return {text, tone: 'warning', icon: CloudOff};
   }
   return items.length > 0 ? {text: waitingText, tone: 'primary', icon: CloudUpload} : null;
 }

@@ -23,19 +23,6 @@ export function deriveFuelType(name: string, existingFuelTypes: readonly string[
   return fuelType;
 }
 
-/** Ignores letter case, accents and spacing, and the fuel `ownFuelType` itself. */
-export function isFuelNameInUse(
-  name: string,
-  factors: readonly EmissionFactor[],
-  ownFuelType?: string,
-): boolean {
-  return factors.some(
-    factor =>
-      factor.fuelType !== ownFuelType &&
-      normalizeSearchText(factor.name) === normalizeSearchText(name),
-  );
-}
-
 export function findDefaultFactor(fuelType: string): Required<FactorInput> | undefined {
   return DEFAULT_EMISSION_FACTORS.find(factor => factor.fuelType === fuelType);
 }
