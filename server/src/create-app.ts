@@ -38,7 +38,7 @@ export async function createApp(
   if (config.isProduction) {
     app.use(requireTls);
   }
-  app.use(compression());
+  app.use(compression({level: 3}));
   app.useStaticAssets(join(PACKAGE_DIRECTORY, 'assets'), {prefix: '/auth/assets', maxAge: '1d'});
   app.use(disableCaching);
   app.useBodyParser('json', {limit: '512kb'});

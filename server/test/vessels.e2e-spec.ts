@@ -70,6 +70,24 @@ describe('the vessel list', () => {
     ]);
   });
 
+  it('shows the earlier report after the latest one is deleted', async () => {
+    await fleet.addVoyage();
+    await fleet.addReport({reportTime: '2026-03-04T12:00:00Z'});
+    const {id} = await fleet.addReport({reportTime: '2026-03-05T12:00:00Z'});
+
+    await admin.delete(`/noon-reports/${id}`);
+
+    expect(await listVessels()).toMatchObject([{latestReportTime: '2026-03-04T12:00:00.000Z'}]);
+  });
+
+  it('shows no voyage after the only one is deleted', async () => {
+    const {id} = await fleet.addVoyage();
+
+    await admin.delete(`/voyages/${id}`);
+
+    expect(await listVessels()).toMatchObject([{currentVoyage: null}]);
+  });
+
   it('shows the first year with data and the locked years', async () => {
     await fleet.addVoyage({departureTime: '2024-05-01T00:00:00Z'});
     await fleet.addReport({reportTime: '2024-05-02T12:00:00Z'});

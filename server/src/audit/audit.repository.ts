@@ -1,14 +1,20 @@
 import {Injectable} from '@nestjs/common';
-import {and, desc, eq, lt, sql} from 'drizzle-orm';
+import {and, desc, eq, getTableColumns, lt, sql} from 'drizzle-orm';
 
 import type {AuditEntry, AuditQuery} from './audit.schemas.ts';
 import type {Transaction} from '../database/database.service.ts';
-import {prepareQuery} from '../database/prepared-query.ts';
+import {createPlaceholders, prepareQuery} from '../database/prepared-query.ts';
 import {auditEntries} from '../database/tables/company.tables.ts';
 import {vessels} from '../database/tables/vessel.tables.ts';
 import {selectUserName} from '../database/user-name.sql.ts';
 
+const {id, sequenceNumber, at, ...writtenColumns} = getTableColumns(auditEntries);
+
 export type AuditRow = typeof auditEntries.$inferInsert;
+
+const insertAuditRow = prepareQuery(transaction =>
+  transaction.insert(auditEntries).values(createPlaceholders(writtenColumns)),
+);
 
 const entrySelection = {
   id: auditEntries.id,
@@ -40,7 +46,8 @@ const queryVesselIds = prepareQuery(transaction =>
 @Injectable()
 export class AuditRepository {
   async insertEntry(transaction: Transaction, row: AuditRow): Promise<void> {
-    await transaction.insert(auditEntries).values(row);
+    // Every placeholder needs a key.
+    await insertAuditRow(transaction, {subject: null, subjectUserId: null, ...row});
   }
 
   listEntries(transaction: Transaction, query: AuditQuery): Promise<AuditEntry[]> {

@@ -39,8 +39,8 @@ export class DatabaseService implements OnApplicationShutdown {
       idleTimeoutMillis: IDLE_CONNECTION_TIMEOUT_MS,
       keepAlive: true,
       keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
-      // `parseTimestamp` needs the ISO style, whatever the server's default is.
-      options: '-c DateStyle=ISO',
+      // `parseTimestamp` needs the ISO style and is fastest in UTC, whatever the server's defaults.
+      options: '-c DateStyle=ISO -c TimeZone=UTC',
     });
     this.pool.on('error', error => this.logger.warn(`idle connection lost: ${error.message}`));
   }

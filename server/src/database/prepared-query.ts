@@ -1,3 +1,4 @@
+import {type Placeholder, sql} from 'drizzle-orm';
 import {randomUUID} from 'node:crypto';
 
 import type {Transaction} from './database.service.ts';
@@ -26,4 +27,12 @@ export function prepareQuery<Result>(
     statements.set(transaction, statement);
     return statement.execute(values);
   };
+}
+
+/** Returns the `values` of a prepared insert: for each key of `columns`, a placeholder of that name. */
+export function createPlaceholders<Columns extends object>(
+  columns: Columns,
+): Record<keyof Columns, Placeholder> {
+  const entries = Object.keys(columns).map(name => [name, sql.placeholder(name)]);
+  return Object.fromEntries(entries);
 }

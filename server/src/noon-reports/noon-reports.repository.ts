@@ -7,6 +7,7 @@ import type {Author} from '../common/actor.ts';
 import {createNotFoundError, requireFirst} from '../common/api-error.ts';
 import {aliasFields, prepareBulkQuery} from '../database/bulk-query.ts';
 import type {Transaction} from '../database/database.service.ts';
+import {createPlaceholders, prepareQuery} from '../database/prepared-query.ts';
 import {NOW} from '../database/tables/columns.ts';
 import {FUEL_LIST_NAMES, FUEL_TABLES, noonReports} from '../database/tables/log.tables.ts';
 import {selectUserName} from '../database/user-name.sql.ts';
@@ -51,6 +52,14 @@ const queryReports = prepareBulkQuery(transaction =>
     .limit(sql.placeholder('limit')),
 );
 
+const insertReportRow = prepareQuery(transaction => {
+  const {companyId, createdBy} = noonReports;
+  return transaction
+    .insert(noonReports)
+    .values(createPlaceholders({...reportRecordSelection, companyId, createdBy}))
+    .returning(metadataSelection);
+});
+
 async function insertFuelRows(
   transaction: Transaction,
   companyId: string,
@@ -94,10 +103,7 @@ export class NoonReportsRepository {
     report: NoonReportRecord,
   ): Promise<StoredReport> {
     const {companyId, userId} = author;
-    const rows = await transaction
-      .insert(noonReports)
-      .values({...report, companyId, createdBy: userId})
-      .returning(metadataSelection);
+    const rows = await insertReportRow(transaction, {...report, companyId, createdBy: userId});
     await insertFuelRows(transaction, companyId, report);
     return {...report, ...requireFirst(rows, 'noon report', report.id)};
   }

@@ -2,6 +2,7 @@ import {Module} from '@nestjs/common';
 
 import {PeriodLocksRepository} from './period-locks.repository.ts';
 import {ReportLogRepository} from './report-log.repository.ts';
+import {VesselActivityRepository} from './vessel-activity.repository.ts';
 import {VesselYearsRepository} from './vessel-years.repository.ts';
 import {VesselYearsService} from './vessel-years.service.ts';
 import {VoyageLogRepository} from './voyage-log.repository.ts';
@@ -14,6 +15,7 @@ import {ReferenceTablesModule} from '../reference-tables/reference-tables.module
   providers: [
     PeriodLocksRepository,
     ReportLogRepository,
+    VesselActivityRepository,
     VesselYearsRepository,
     VesselYearsService,
     VoyageLogRepository,

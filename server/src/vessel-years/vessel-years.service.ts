@@ -2,6 +2,7 @@ import {Injectable} from '@nestjs/common';
 
 import {PeriodLocksRepository} from './period-locks.repository.ts';
 import {ReportLogRepository} from './report-log.repository.ts';
+import {VesselActivityRepository} from './vessel-activity.repository.ts';
 import {type VesselRow, VesselYearsRepository, type YearRange} from './vessel-years.repository.ts';
 import {VoyageLogRepository} from './voyage-log.repository.ts';
 import {MAX_YEAR} from '../../../core/common/fieldSchemas.ts';
@@ -42,10 +43,11 @@ export function assertReportsUnlocked(
   }
 }
 
-/** Keeps the stored totals equal to the log. */
+/** Keeps the stored totals and the vessel's activity equal to the log. */
 @Injectable()
 export class VesselYearsService {
   constructor(
+    private readonly activity: VesselActivityRepository,
     private readonly database: DatabaseService,
     private readonly locks: PeriodLocksRepository,
     private readonly reportLog: ReportLogRepository,
@@ -142,6 +144,7 @@ export class VesselYearsService {
       }
       totalsOfYears.push(totals);
     }
+    await this.activity.refreshActivity(transaction, vessel);
     return totalsOfYears;
   }
 

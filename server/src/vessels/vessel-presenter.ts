@@ -1,7 +1,6 @@
 import type {VesselOverview} from './vessels.repository.ts';
 import type {Vessel} from './vessels.schemas.ts';
 import type {ReferenceTables} from '../../../core/compliance/yearFigures.ts';
-import {readVoyageRoute} from '../vessel-years/voyage-log.repository.ts';
 import {resolveYearFigures} from '../vessel-years/year-results.service.ts';
 
 export function presentVessel(row: VesselOverview, year: number, tables: ReferenceTables): Vessel {
@@ -26,11 +25,11 @@ export function presentVessel(row: VesselOverview, year: number, tables: Referen
     fuelTypes: row.fuelTypes,
     photoId: row.photoId,
     isArchived: row.isArchived,
-    latestReportTime: row.latestReportTime,
-    latestReportStatus: row.latestReportStatus,
-    firstDataYear: row.firstDataYear,
+    latestReportTime: row.activity?.latestReportTime ?? null,
+    latestReportStatus: row.activity?.latestReportStatus ?? null,
+    firstDataYear: row.activity?.firstDataYear ?? null,
     lockedYears: row.lockedYears,
-    currentVoyage: row.voyageId ? readVoyageRoute(row.voyageId, row) : null,
+    currentVoyage: row.activity?.currentVoyage ?? null,
     ciiRating: resolveYearFigures(row, year, row, tables).ciiRating,
   };
 }

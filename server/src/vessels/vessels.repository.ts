@@ -5,10 +5,10 @@ import type {VoyageRecord} from '../../../core/voyage/voyageSchemas.ts';
 import {aliasFields, type BulkRow, prepareBulkQuery} from '../database/bulk-query.ts';
 import type {Transaction} from '../database/database.service.ts';
 import type {PreparedQuery} from '../database/prepared-query.ts';
-import {noonReports, voyages} from '../database/tables/log.tables.ts';
+import {voyages} from '../database/tables/log.tables.ts';
 import {periodLocks, vessels, vesselYears} from '../database/tables/vessel.tables.ts';
 import type {VesselRow} from '../vessel-years/vessel-years.repository.ts';
-import {readVoyageRecord, voyageRouteSelection} from '../vessel-years/voyage-log.repository.ts';
+import {readVoyageRecord} from '../vessel-years/voyage-log.repository.ts';
 import {
   figureSourceSelection,
   matchVesselYear,
@@ -20,35 +20,20 @@ const {companyId, ...vesselColumns} = getTableColumns(vessels);
 const overviewSelection = {
   ...vesselColumns,
   ...figureSourceSelection,
-  ...voyageRouteSelection,
-  voyageId: sql<string | null>`${voyages.id}`,
-  latestReportTime: noonReports.reportTime,
-  latestReportStatus: noonReports.status,
-  firstDataYear: sql<
-    number | null
-  >`(select min(year) from ${vesselYears} where vessel_id = ${vessels.id})`,
-  lockedYears: sql<number[]>`
-    array(select year from ${periodLocks} where vessel_id = ${vessels.id} order by year)`,
+  // JSON is decoded natively, and PostgreSQL's array syntax in JavaScript.
+  fuelTypes: sql<string[]>`to_json(${vessels.fuelTypes})`,
+  lockedYears: sql<number[]>`to_json(
+    array(select year from ${periodLocks} where vessel_id = ${vessels.id} order by year))`,
 };
 
-/** A vessel with its latest voyage and report, and what is stored of one year's figures. */
+/** A vessel with its locked years and what is stored of one year's figures. */
 export type VesselOverview = BulkRow<typeof overviewSelection>;
-
-// Each subquery takes its table's name, so that the table's columns refer to it.
-const latestVoyage = sql`(
-  select * from ${voyages} where vessel_id = ${vessels.id}
-  order by departure_time desc limit 1) ${voyages}`;
-const latestReport = sql`(
-  select report_time, status from ${noonReports} where vessel_id = ${vessels.id}
-  order by report_time desc limit 1) ${noonReports}`;
 
 function prepareOverviewQuery(filter?: SQL): PreparedQuery<VesselOverview[]> {
   return prepareBulkQuery(transaction =>
     transaction
       .select(aliasFields(overviewSelection))
       .from(vessels)
-      .leftJoinLateral(latestVoyage, sql`true`)
-      .leftJoinLateral(latestReport, sql`true`)
       .leftJoin(vesselYears, matchVesselYear(vesselYears))
       .leftJoin(periodLocks, matchVesselYear(periodLocks))
       .where(filter),

@@ -11,8 +11,13 @@ import {
 export const TENANT_ROLE = 'noonmark_tenant';
 export const COMPANY_SETTING = 'noonmark.company_id';
 
+const WHOLE_UTC_SECOND_PATTERN = /^\d{4}-\d\d-\d\d \d\d:\d\d:\d\d\+00$/;
+
+/** Most times are whole seconds, and rewriting their text is much faster than parsing a `Date`. */
 export function parseTimestamp(text: string): string {
-  return new Date(text).toISOString();
+  return WHOLE_UTC_SECOND_PATTERN.test(text)
+    ? `${text.slice(0, 10)}T${text.slice(11, 19)}.000Z`
+    : new Date(text).toISOString();
 }
 
 /** A time that the application reads and writes as an ISO 8601 string in UTC. */

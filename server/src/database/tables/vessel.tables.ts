@@ -19,6 +19,7 @@ import {
 import {createTenantPolicy, isoTimestamp, quantity} from './columns.ts';
 import {companyReference} from './company.tables.ts';
 import type {YearFigures, YearResult} from '../../../../core/compliance/complianceSchemas.ts';
+import type {ReportStatus} from '../../../../core/noonReport/noonReportSchemas.ts';
 import type {VesselYearTotals, YearSummary} from '../../../../core/totals/aggregateVesselYear.ts';
 import {
   FUEL_MEASUREMENT_METHODS,
@@ -26,10 +27,18 @@ import {
   SHIP_TYPES,
 } from '../../../../core/vessel/vesselSchemas.ts';
 import type {VoyageRecord} from '../../../../core/voyage/voyageSchemas.ts';
+import type {VoyageRoute} from '../../common/voyage-route.schemas.ts';
 
 export const shipType = pgEnum('ship_type', SHIP_TYPES);
 export const iceClass = pgEnum('ice_class', ICE_CLASSES);
 export const fuelMeasurementMethod = pgEnum('fuel_measurement_method', FUEL_MEASUREMENT_METHODS);
+
+export interface VesselActivity {
+  currentVoyage: VoyageRoute;
+  latestReportTime: string | null;
+  latestReportStatus: ReportStatus | null;
+  firstDataYear: number | null;
+}
 
 export const vessels = pgTable(
   'vessels',
@@ -56,6 +65,8 @@ export const vessels = pgTable(
     fuelMeasurementMethod: fuelMeasurementMethod(),
     mainEngineMethaneSlipPercent: quantity(),
     auxiliaryEngineMethaneSlipPercent: quantity(),
+    /** Derived from the log on each write. Null until the vessel has a voyage. */
+    activity: json().$type<VesselActivity>(),
   },
   table => [
     unique('vessels_company_key').on(table.companyId, table.id),

@@ -1,0 +1,1 @@
+ALTER TABLE "vessels" ADD COLUMN "activity" json;
